@@ -1,0 +1,6 @@
+export default {
+    arrowParens: "avoid",
+    printWidth: 100,
+    tabWidth: 4,
+    trailingComma: "all",
+};
