@@ -1,0 +1,28 @@
+import Joi from "joi";
+import { booleanField, idField, nameField, numberField, unitPriceField } from "./fields.js";
+
+export const MAX_PRICE_ITEMS_PER_UPDATE = 10_000;
+
+export const priceListNameField = nameField.label("Name");
+
+export const priceListUpdateSchema = Joi.object({ name: priceListNameField, active: booleanField });
+
+export const priceListCreateSchema = priceListUpdateSchema.fork("name", field => field.required());
+
+export const priceListCopySchema = Joi.object({
+    name: priceListNameField.required(),
+    change_pct: numberField.min(-99).max(1000).precision(2).default(0).label("Price change"),
+});
+
+const priceItemSchema = Joi.object({
+    product_id: idField.required(),
+    unit_price: unitPriceField.allow(null).required(),
+});
+
+export const priceItemsUpdateSchema = Joi.object({
+    items: Joi.array()
+        .items(priceItemSchema)
+        .max(MAX_PRICE_ITEMS_PER_UPDATE)
+        .unique("product_id")
+        .required(),
+});
