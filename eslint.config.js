@@ -101,7 +101,7 @@ export default defineConfig([
         },
     },
     {
-        files: ["mobile/src/{Api,Storage,Stores,Sync}/**", "mobile/src/createServices.js"],
+        files: ["mobile/src/{Api,Storage,Stores,Sync}/**", "mobile/src/create*.js"],
         rules: {
             "no-restricted-imports": ["error", { patterns: ["react-native*", "@react-native*"] }],
         },

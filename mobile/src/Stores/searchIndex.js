@@ -1,0 +1,38 @@
+const NON_ASCII_PATTERN = /[^ -~]/;
+const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
+
+// Hermes implements normalize() with a slow platform call, so ASCII text skips it.
+const normalizeText = text =>
+    (NON_ASCII_PATTERN.test(text)
+        ? text.normalize("NFD").replace(COMBINING_MARKS_PATTERN, "")
+        : text
+    ).toLowerCase();
+
+const indexCache = new WeakMap();
+
+const getSearchIndex = (records, codeField) => {
+    if (!indexCache.has(records)) {
+        const entries = Array.from(records.values(), record => ({
+            record,
+            searchText: normalizeText(`${record.name}\n${record[codeField]}`),
+        }));
+        entries.sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+        indexCache.set(records, entries);
+    }
+    return indexCache.get(records);
+};
+
+const searchRecords = (records, codeField, query) => {
+    let entries = getSearchIndex(records, codeField);
+    for (const word of normalizeText(query).match(/\S+/g) ?? []) {
+        entries = entries.filter(entry => entry.searchText.includes(word));
+    }
+    return entries.map(entry => entry.record);
+};
+
+// Both searches take a store's `records`, ignore case, accents and word order, and sort by name.
+// An empty query returns every record. The index is built once for each Map.
+
+export const searchProducts = (products, query) => searchRecords(products, "sku", query);
+
+export const searchCustomers = (customers, query) => searchRecords(customers, "code", query);
