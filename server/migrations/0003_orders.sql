@@ -17,9 +17,12 @@ CREATE TABLE export_batches (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     distributor_id uuid NOT NULL REFERENCES distributors,
     created_by_email text NOT NULL,
+    -- As they were at created_at. Voiding one of the batch's orders does not change them.
     order_count integer NOT NULL,
     grand_total numeric NOT NULL,
-    created_at timestamptz(3) NOT NULL DEFAULT now()
+    created_at timestamptz(3) NOT NULL DEFAULT now(),
+    -- When a client first confirmed that it had received the whole file.
+    downloaded_at timestamptz(3)
 );
 CREATE INDEX ON export_batches (distributor_id, created_at);
 
@@ -71,7 +74,10 @@ CREATE TABLE orders (
 CREATE INDEX orders_date_idx ON orders (distributor_id, ordered_at, id);
 CREATE INDEX orders_customer_idx ON orders (customer_id, ordered_at);
 CREATE INDEX orders_visit_idx ON orders (visit_id) WHERE visit_id IS NOT NULL;
-CREATE INDEX orders_batch_idx ON orders (export_batch_id, distributor_id) WHERE status = 'synced';
+CREATE INDEX orders_new_idx ON orders (distributor_id, ordered_at, id)
+    WHERE status = 'synced' AND voided_at IS NULL AND export_batch_id IS NULL;
+CREATE INDEX orders_batch_idx ON orders (export_batch_id, ordered_at, id)
+    WHERE export_batch_id IS NOT NULL;
 CREATE INDEX orders_void_idx ON orders (distributor_id, voided_at, id) WHERE voided_at IS NOT NULL;
 
 CREATE TABLE order_lines (

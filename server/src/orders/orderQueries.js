@@ -1,8 +1,7 @@
 import { ApiError, ErrorCode } from "@sambang/domain/errors";
 import { OrderStatus } from "@sambang/domain/orderStatus";
 import sql from "sql-template-tag";
-import { queryPage, queryRequiredRow, queryRow } from "../database/queries.js";
-import { buildOrderCondition } from "./orderFilters.js";
+import { queryRequiredRow, queryRow } from "../database/queries.js";
 
 const RECENT_ORDER_COUNT = 200;
 
@@ -21,29 +20,27 @@ export const ORDER_LINES_COLUMN = sql`(
     ) AS line
 ) AS lines`;
 
-const CONSOLE_COLUMNS = sql`
+/** The `visit_note` column of a query on `orders`. */
+export const VISIT_NOTE_COLUMN = sql`(
+    SELECT note FROM visits WHERE id = orders.visit_id AND salesperson_id = orders.salesperson_id
+) AS visit_note`;
+
+export const ORDER_LIST_COLUMNS = sql`
     ${ORDER_HEADER_COLUMNS}, salesperson_code, ordered_at, flags, reject_reason, credit_limit,
     max_discount_pct, export_batch_id, voided_at, void_reason,
     (SELECT name FROM salespeople WHERE id = orders.salesperson_id) AS salesperson_name`;
 
-export const listOrders = (database, distributor, query) =>
-    queryPage(database, {
-        ...query,
-        columns: CONSOLE_COLUMNS,
-        source: sql`FROM orders WHERE ${buildOrderCondition(distributor, query)}`,
-        orderBy: sql`ordered_at DESC, id DESC`,
-    });
+export const ORDER_DETAIL_COLUMNS = sql`
+    ${ORDER_LIST_COLUMNS}, ${ORDER_LINES_COLUMN}, ${VISIT_NOTE_COLUMN}, received_at,
+    (SELECT created_at FROM export_batches WHERE id = export_batch_id) AS exported_at,
+    (SELECT address FROM customers WHERE id = orders.customer_id) AS customer_address,
+    (SELECT phone FROM customers WHERE id = orders.customer_id) AS customer_phone`;
 
 export const getOrder = (database, distributorId, id) =>
     queryRequiredRow(
         database,
-        sql`SELECT ${CONSOLE_COLUMNS}, ${ORDER_LINES_COLUMN},
-                (SELECT created_at FROM export_batches WHERE id = export_batch_id) AS exported_at,
-                (
-                    SELECT note FROM visits
-                    WHERE id = orders.visit_id AND salesperson_id = orders.salesperson_id
-                ) AS visit_note
-            FROM orders WHERE id = ${id} AND distributor_id = ${distributorId}`,
+        sql`SELECT ${ORDER_DETAIL_COLUMNS} FROM orders
+            WHERE id = ${id} AND distributor_id = ${distributorId}`,
     );
 
 /** Voids a synced order. Voiding it again keeps the first reason. */
