@@ -3,7 +3,7 @@ import { OrderFlag } from "@sambang/domain/orderFlags";
 import { OrderStatus } from "@sambang/domain/orderStatus";
 import sql from "sql-template-tag";
 import { queryRow, queryRows } from "../database/queries.js";
-import { buildOrderCondition, IS_COUNTED_ORDER } from "../orders/orderFilters.js";
+import { buildOrderCondition } from "../orders/orderFilters.js";
 
 const { SYNCED, REJECTED } = OrderStatus;
 
@@ -24,21 +24,23 @@ export const sumOrdersBySalesperson = (database, distributor, dateRange) =>
             GROUP BY salesperson_id`,
     );
 
-/** Returns one row per date of the range, oldest first, including dates without an order. */
-export const sumOrdersByDate = (database, { id, time_zone }, { from, to }) =>
-    queryRows(
+/**
+ * Returns one row for each of `dates`, also for a date without an order. The dates are an argument
+ * because the planner assumes 1,000 rows for generate_series() of timestamps.
+ */
+export const sumOrdersByDate = (database, distributor, dates) => {
+    const filters = { from: sql`days.date`, to: sql`days.date`, status: SYNCED };
+    return queryRows(
         database,
-        sql`SELECT day_start::date AS date, order_count, grand_total
-            FROM generate_series(${from}::timestamp, ${to}::timestamp, '1 day') AS day_start,
+        sql`SELECT date, order_count, grand_total
+            FROM unnest(${dates}::date[]) AS days (date),
             LATERAL (
                 SELECT count(*) AS order_count, coalesce(sum(grand_total), 0) AS grand_total
-                FROM orders
-                WHERE distributor_id = ${id} AND ${IS_COUNTED_ORDER}
-                    AND ordered_at >= day_start AT TIME ZONE ${time_zone}
-                    AND ordered_at < (day_start + '1 day') AT TIME ZONE ${time_zone}
+                FROM orders WHERE ${buildOrderCondition(distributor, filters)}
             ) AS totals
-            ORDER BY day_start`,
+            ORDER BY date`,
     );
+};
 
 /** `order_count` counts an order once, although an unexported cancel request is also flagged. */
 export const countOrdersNeedingAttention = (database, distributor, dateRange) => {

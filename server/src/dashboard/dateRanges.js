@@ -14,10 +14,14 @@ export const buildPeriodRange = (period, date) => ({
     to: date,
 });
 
+const subtractDays = (date, dayCount) => dayjs(date).subtract(dayCount, "day").format(DATE_FORMAT);
+
 /** Returns the inclusive range of `dayCount` days that ends on `date`. */
 export const buildTrailingRange = (dayCount, date) => ({
-    from: dayjs(date)
-        .subtract(dayCount - 1, "day")
-        .format(DATE_FORMAT),
+    from: subtractDays(date, dayCount - 1),
     to: date,
 });
+
+/** Returns `date` and the `dayCount - 1` dates before it. */
+export const listTrailingDates = (dayCount, date) =>
+    Array.from({ length: dayCount }, (_, index) => subtractDays(date, index));

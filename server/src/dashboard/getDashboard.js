@@ -9,7 +9,7 @@ import {
     sumOrdersByDate,
     sumOrdersBySalesperson,
 } from "./dashboardQueries.js";
-import { buildPeriodRange, buildTrailingRange } from "./dateRanges.js";
+import { buildPeriodRange, buildTrailingRange, listTrailingDates } from "./dateRanges.js";
 
 const CHART_DAY_COUNT = 14;
 
@@ -45,7 +45,7 @@ export const getDashboard = async (database, distributor, query) => {
         await Promise.all([
             countVisits(database, distributor, periodRange),
             countRouteCustomers(database, distributor, periodRange),
-            sumOrdersByDate(database, distributor, buildTrailingRange(CHART_DAY_COUNT, date)),
+            sumOrdersByDate(database, distributor, listTrailingDates(CHART_DAY_COUNT, date)),
             sumOrdersBySalesperson(database, distributor, periodRange),
             countOrdersNeedingAttention(database, distributor, attentionRange),
             listSalespeopleWithSyncState(database, distributor.id),
