@@ -1,0 +1,28 @@
+import { Button, Group } from "@mantine/core";
+import { formatNumber } from "@sambang/domain/formats";
+
+/** One of `options`, each `{ value, label, count? }`, is pressed. `label` names the group. */
+export const FilterChips = ({ label, options, value, onChange }) => (
+    <Group role="group" aria-label={label} gap="xs">
+        {options.map(option => {
+            const isSelected = option.value === value;
+            return (
+                <Button
+                    key={option.value}
+                    aria-pressed={isSelected}
+                    variant={isSelected ? "filled" : "light"}
+                    color={isSelected ? "blue" : "gray"}
+                    size="sm"
+                    radius="xl"
+                    px="sm"
+                    fw={500}
+                    onClick={() => onChange(option.value)}
+                >
+                    {option.count > 0
+                        ? `${option.label} ${formatNumber(option.count)}`
+                        : option.label}
+                </Button>
+            );
+        })}
+    </Group>
+);

@@ -1,0 +1,45 @@
+import { ActionIcon, Drawer } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { mdiMenu } from "@mdi/js";
+import { Outlet } from "react-router";
+import { Brand } from "../Components/Brand.jsx";
+import { Icon } from "../Components/Icon.jsx";
+import { useSession } from "../Hooks/useSession.js";
+import { Sidebar } from "./Sidebar.jsx";
+import classes from "./SidebarLayout.module.css";
+
+export const SidebarLayout = () => {
+    const { distributor } = useSession();
+    const [isMenuOpen, menu] = useDisclosure(false);
+    return (
+        <>
+            <a href="#content" className={classes.skipLink}>
+                Skip to content
+            </a>
+            <aside className={classes.sidebar}>
+                <Sidebar />
+            </aside>
+            <header className={classes.topBar}>
+                <ActionIcon
+                    aria-label="Open menu"
+                    variant="transparent"
+                    c="white"
+                    size={44}
+                    onClick={menu.open}
+                >
+                    <Icon path={mdiMenu} size={24} />
+                </ActionIcon>
+                <Brand caption={`Code ${distributor.code}`} />
+            </header>
+            <Drawer.Root opened={isMenuOpen} onClose={menu.close} size={264}>
+                <Drawer.Overlay />
+                <Drawer.Content aria-label="Menu">
+                    <Sidebar onNavigate={menu.close} />
+                </Drawer.Content>
+            </Drawer.Root>
+            <main id="content" className={classes.content}>
+                <Outlet />
+            </main>
+        </>
+    );
+};

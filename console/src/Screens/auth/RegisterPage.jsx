@@ -1,0 +1,60 @@
+import { Anchor, Stack } from "@mantine/core";
+import { MIN_PASSWORD_LENGTH } from "@sambang/domain/limits";
+import { DEFAULT_TIME_ZONE, registrationSchema } from "@sambang/domain/schemas/account";
+import { Link } from "react-router";
+import { registerDistributor } from "../../Api/session.js";
+import { FormError } from "../../Components/forms/FormError.jsx";
+import { PasswordField } from "../../Components/forms/PasswordField.jsx";
+import { SubmitButton } from "../../Components/forms/SubmitButton.jsx";
+import { TextField } from "../../Components/forms/TextField.jsx";
+import { ValidatedForm } from "../../Components/forms/ValidatedForm.jsx";
+import { ValueField } from "../../Components/forms/ValueField.jsx";
+import { TimeZoneSelect } from "../../Components/TimeZoneSelect.jsx";
+import { AuthLayout } from "./AuthLayout.jsx";
+
+const INITIAL_VALUES = {
+    distributor_name: "",
+    time_zone: DEFAULT_TIME_ZONE,
+    email: "",
+    password: "",
+};
+
+export const RegisterPage = () => (
+    <AuthLayout
+        title="Register your company"
+        subtitle="You become its owner, and can add staff later."
+        footer={
+            <>
+                Already registered?{" "}
+                <Anchor component={Link} to="/sign-in" underline="always">
+                    Sign in
+                </Anchor>
+            </>
+        }
+    >
+        <ValidatedForm
+            schema={registrationSchema}
+            initialValues={INITIAL_VALUES}
+            onSubmit={registerDistributor}
+        >
+            <Stack gap="sm">
+                <TextField
+                    name="distributor_name"
+                    label="Company name"
+                    autoComplete="organization"
+                    autoFocus
+                />
+                <ValueField component={TimeZoneSelect} name="time_zone" label="Time zone" />
+                <TextField name="email" label="Email" type="email" autoComplete="username" />
+                <PasswordField
+                    name="password"
+                    label="Password"
+                    autoComplete="new-password"
+                    description={`${MIN_PASSWORD_LENGTH} characters or more.`}
+                />
+                <FormError />
+                <SubmitButton mt={4}>Register</SubmitButton>
+            </Stack>
+        </ValidatedForm>
+    </AuthLayout>
+);

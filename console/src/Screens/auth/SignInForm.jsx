@@ -1,0 +1,38 @@
+import { Stack } from "@mantine/core";
+import { signInSchema } from "@sambang/domain/schemas/account";
+import { signIn } from "../../Api/session.js";
+import { FormError } from "../../Components/forms/FormError.jsx";
+import { PasswordField } from "../../Components/forms/PasswordField.jsx";
+import { SubmitButton } from "../../Components/forms/SubmitButton.jsx";
+import { TextField } from "../../Components/forms/TextField.jsx";
+import { ValidatedForm } from "../../Components/forms/ValidatedForm.jsx";
+
+/** With `fixedEmail`, only that account can sign in. */
+export const SignInForm = ({ fixedEmail }) => (
+    <ValidatedForm
+        schema={signInSchema}
+        initialValues={{ email: fixedEmail ?? "", password: "" }}
+        onSubmit={signIn}
+    >
+        <Stack gap="sm">
+            <TextField
+                name="email"
+                label="Email"
+                type="email"
+                autoComplete="username"
+                readOnly={Boolean(fixedEmail)}
+                variant={fixedEmail ? "filled" : "default"}
+                autoFocus={!fixedEmail}
+            />
+            <PasswordField
+                name="password"
+                label="Password"
+                autoComplete="current-password"
+                data-autofocus
+                description="Forgot it? Staff ask the owner. Owners ask whoever runs this server."
+            />
+            <FormError />
+            <SubmitButton mt={4}>Sign in</SubmitButton>
+        </Stack>
+    </ValidatedForm>
+);

@@ -1,0 +1,3 @@
+import { PageHeader } from "../../Components/PageHeader.jsx";
+
+export const ImportPage = () => <PageHeader title="Import" />;

@@ -1,0 +1,3 @@
+import { PageHeader } from "../../Components/PageHeader.jsx";
+
+export const OrderDetailPage = () => <PageHeader title="Order" />;

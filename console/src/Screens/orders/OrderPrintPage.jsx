@@ -1,0 +1,3 @@
+import { PageHeader } from "../../Components/PageHeader.jsx";
+
+export const OrderPrintPage = () => <PageHeader title="Print" />;

@@ -1,0 +1,3 @@
+import { useApiQuery } from "../../Api/queries.js";
+
+export const useCategories = () => useApiQuery("/product-categories").data?.categories ?? [];

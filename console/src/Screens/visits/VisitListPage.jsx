@@ -1,0 +1,3 @@
+import { PageHeader } from "../../Components/PageHeader.jsx";
+
+export const VisitListPage = () => <PageHeader title="Visits" />;
