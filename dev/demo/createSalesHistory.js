@@ -61,6 +61,12 @@ export const createSalesHistory = async (adminClient, masterData, workdays) => {
         const requests = salespeople.flatMap(salesperson =>
             planRequests({ faker, adminClient }, salesperson, workday),
         );
-        await sendRequests(requests);
+        // The office exports at the end of each day, and has exported half of today's work.
+        const { daysAgo, startMs, endMs } = workday;
+        const exportTimeMs = daysAgo === 0 ? (startMs + endMs) / 2 : endMs;
+        const isExported = request => Date.parse(request.timestamp) <= exportTimeMs;
+        await sendRequests(requests.filter(isExported));
+        await adminClient.post("/admin/export-batches");
+        await sendRequests(requests.filter(request => !isExported(request)));
     }
 };
