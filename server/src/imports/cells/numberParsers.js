@@ -1,0 +1,53 @@
+import { parseAmount } from "@sambang/domain/typedNumbers";
+import Big from "big.js";
+import { CellError, quoteText } from "./CellError.js";
+import { isDashCell, normalizeWords } from "./cells.js";
+
+const EXPONENT_PATTERN = /^\d[.,](\d+)E\+(\d+)$/i;
+const TAX_RATE_PATTERN = /^(?:ppn *)?(\d+(?:[.,]\d+)?) *(%)?$/i;
+const TAX_EXEMPT_PATTERN = /^((non|bebas|tanpa) ?(ppn|pajak)|bebas|exempt|none)$/;
+
+/** 1.2500E+04 has every digit of 12500, but 1.25E+04 may be a rounded 12,499 and returns NaN. */
+const parseWholeNumber = text => {
+    const [, decimals, exponent] = text.match(EXPONENT_PATTERN) ?? [];
+    return decimals?.length >= Number(exponent)
+        ? Number(text.replace(",", "."))
+        : parseAmount(text.normalize("NFKC"));
+};
+
+export const parseAmountCell = cell => {
+    const amount = cell.number ?? parseWholeNumber(cell.text);
+    if (!Number.isInteger(amount)) {
+        throw new CellError(
+            `${quoteText(cell.text)} is not valid: rupiah amounts are whole numbers, such as 12.500`,
+        );
+    }
+    return amount;
+};
+
+/** Reads "24", or "24 pcs" when `unit` is "pcs". */
+export const parseCountCell = (cell, unit) => {
+    const hasUnit = unit && cell.text.toLowerCase().endsWith(unit.toLowerCase());
+    const digits = hasUnit ? cell.text.slice(0, -unit.length).trim() : cell.text;
+    const count = cell.number ?? parseWholeNumber(digits);
+    if (!Number.isInteger(count)) {
+        throw new CellError(`${quoteText(cell.text)} is not a whole number`);
+    }
+    return count;
+};
+
+/** Reads "11%", "11" and "0,11" as 0.11. */
+export const parseTaxRateCell = cell => {
+    if (isDashCell(cell) || TAX_EXEMPT_PATTERN.test(normalizeWords(cell.text))) {
+        return 0;
+    }
+    const [, digits, percentSign] = cell.text.normalize("NFKC").match(TAX_RATE_PATTERN) ?? [];
+    if (!digits) {
+        throw new CellError(`${quoteText(cell.text)} is not a tax rate such as 11%`);
+    }
+    const number = new Big(digits.replace(",", "."));
+    if (!percentSign && number.eq(1)) {
+        throw new CellError(`${quoteText(cell.text)} can mean 1% or 100%. Add the % sign`);
+    }
+    return (percentSign || number.gt(1) ? number.div(100) : number).toNumber();
+};

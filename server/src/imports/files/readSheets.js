@@ -1,0 +1,49 @@
+import { ApiError } from "@sambang/domain/errors";
+import chardet from "chardet";
+import iconv from "iconv-lite";
+import { filetypeextension } from "magic-bytes.js";
+import { assertUnpackedSize } from "./assertUnpackedSize.js";
+import { createFileError, createUnreadableFileError } from "./fileErrors.js";
+import { readCsvRows } from "./readCsvRows.js";
+import { readWorkbookSheets } from "./readWorkbookSheets.js";
+
+const SIGNATURE_LENGTH = 100;
+
+// Many accounting programs export an HTML or XML table under the extension .xls.
+const MARKUP_PATTERN = /^\s*<(\?xml|!doctype|html|head|meta|style|table)\b/i;
+const BINARY_PATTERN = /^%PDF-|\0\0/;
+
+const parseFile = async (bytes, columnNames) => {
+    const extensions = filetypeextension(bytes.subarray(0, SIGNATURE_LENGTH));
+    if (extensions.includes("zip")) {
+        await assertUnpackedSize(bytes);
+        return readWorkbookSheets(bytes, "buffer");
+    }
+    if (extensions.includes("xls")) {
+        return readWorkbookSheets(bytes, "buffer");
+    }
+    const text = iconv.decode(bytes, chardet.detect(bytes));
+    if (BINARY_PATTERN.test(text)) {
+        throw createUnreadableFileError();
+    }
+    if (MARKUP_PATTERN.test(text)) {
+        return readWorkbookSheets(text.trimStart(), "string");
+    }
+    return [{ name: null, rows: readCsvRows(text, columnNames) }];
+};
+
+/**
+ * Returns the file's sheets as `{ name, rows }`. A row is `{ number, cells }`, where `number` is the
+ * row number that a spreadsheet shows. Empty rows and empty sheets are left out.
+ */
+export const readSheets = async (bytes, columnNames) => {
+    const sheets = await parseFile(bytes, columnNames).catch(error => {
+        // The libraries throw a plain Error for a damaged or encrypted file.
+        throw error instanceof ApiError ? error : createUnreadableFileError();
+    });
+    const filledSheets = sheets.filter(sheet => sheet.rows.length > 0);
+    if (filledSheets.length === 0) {
+        throw createFileError("The file is empty.");
+    }
+    return filledSheets;
+};
