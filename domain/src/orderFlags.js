@@ -4,6 +4,7 @@ export const OrderFlag = {
     DISCOUNT_EXCEEDS_LIMIT: "discount_exceeds_limit",
     OVER_CREDIT_LIMIT: "over_credit_limit",
     CANCEL_REQUESTED: "cancel_requested",
+    RESTORED: "restored",
 };
 
 export const ORDER_FLAG_LABELS = {
@@ -12,6 +13,7 @@ export const ORDER_FLAG_LABELS = {
     discount_exceeds_limit: "High discount",
     over_credit_limit: "Over credit limit",
     cancel_requested: "Cancel requested",
+    restored: "Restored",
 };
 
 /** Returns the flags that one stored order line raises. */

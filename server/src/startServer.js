@@ -27,6 +27,8 @@ export const startServer = async settings => {
         url,
         database,
         stop: async () => {
+            // close() ends only idle connections. This ends a busy one after its response.
+            app.server.keepAliveTimeout = 1;
             await app.close();
             await database.end();
         },

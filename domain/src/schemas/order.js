@@ -7,6 +7,7 @@ import { calculateLineTotal, calculateOrderTotals } from "../totals.js";
 import { parseInput } from "../validation.js";
 import {
     amountField,
+    booleanField,
     datetimeField,
     discountPctField,
     idField,
@@ -36,6 +37,8 @@ const orderSchema = Joi.object({
     number: Joi.string().pattern(ORDER_NUMBER_PATTERN, "like SP-20270108-001").required(),
     customer_id: idField.required(),
     visit_id: idField.allow(null).default(null),
+    // True for an order that the database had acknowledged before it was restored from a backup.
+    is_resent: booleanField,
     created_at: datetimeField.required(),
     submitted_at: datetimeField.required(),
     subtotal: amountField.required(),

@@ -39,6 +39,8 @@ export const connectDatabase = async databaseUrl => {
         max: MAX_CONNECTIONS,
         keepAlive: true,
         types,
+        // JIT compilation takes longer than any of this server's queries.
+        options: "-c jit=off",
     });
     pool.on("error", ignoreDroppedConnection);
     pool.on("connect", client => client.on("error", ignoreDroppedConnection));

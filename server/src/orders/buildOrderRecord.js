@@ -41,10 +41,13 @@ const findRejectReasons = ({ customer_name, is_customer_active, products }) => [
         .map(product => `${product.name} is no longer sold.`),
 ];
 
-const findOrderFlags = ({ grand_total }, lines, { credit_limit, max_discount_pct }) => {
+const findOrderFlags = ({ grand_total, is_resent }, lines, { credit_limit, max_discount_pct }) => {
     const flags = new Set(lines.flatMap(line => findLineFlags(line, max_discount_pct)));
     if (calculateCreditExcess({ grand_total, credit_limit }) > 0) {
         flags.add(OrderFlag.OVER_CREDIT_LIMIT);
+    }
+    if (is_resent) {
+        flags.add(OrderFlag.RESTORED);
     }
     return [...flags];
 };

@@ -85,5 +85,6 @@ export const replaceRejectedOrder = (database, { header, lines }) =>
 export const flagCancelRequest = (database, id) =>
     database.query(
         sql`UPDATE orders SET flags = array_append(flags, ${OrderFlag.CANCEL_REQUESTED})
-            WHERE id = ${id} AND ${OrderFlag.CANCEL_REQUESTED} <> ALL (flags)`,
+            WHERE id = ${id} AND voided_at IS NULL
+                AND ${OrderFlag.CANCEL_REQUESTED} <> ALL (flags)`,
     );
