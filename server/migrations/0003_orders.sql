@@ -10,7 +10,7 @@ CREATE TABLE visits (
     note text,
     FOREIGN KEY (salesperson_id, distributor_id) REFERENCES salespeople (id, distributor_id)
 );
-CREATE INDEX visits_date_idx ON visits (distributor_id, check_in_at);
+CREATE INDEX visits_date_idx ON visits (distributor_id, check_in_at, id);
 CREATE INDEX visits_customer_idx ON visits (customer_id, check_in_at);
 
 CREATE TABLE export_batches (
@@ -71,11 +71,19 @@ CREATE TABLE orders (
     FOREIGN KEY (salesperson_id, distributor_id) REFERENCES salespeople (id, distributor_id),
     UNIQUE (reference_prefix, distributor_id, reference_sequence)
 );
-CREATE INDEX orders_date_idx ON orders (distributor_id, ordered_at, id);
+-- The included columns let the order list and the dashboard total orders without reading the table.
+CREATE INDEX orders_date_idx ON orders (distributor_id, ordered_at, id)
+    INCLUDE (status, voided_at, salesperson_id, line_count, grand_total);
+-- Every search scans the pending list, and one insert merges it, so it is kept short (in KB).
+CREATE INDEX orders_search_idx
+    ON orders USING gin ((order_reference || ' ' || customer_code || ' ' || customer_name) gin_trgm_ops)
+    WITH (gin_pending_list_limit = 512);
 CREATE INDEX orders_customer_idx ON orders (customer_id, ordered_at);
-CREATE INDEX orders_visit_idx ON orders (visit_id) WHERE visit_id IS NOT NULL;
-CREATE INDEX orders_new_idx ON orders (distributor_id, ordered_at, id)
-    WHERE status = 'synced' AND voided_at IS NULL AND export_batch_id IS NULL;
+CREATE INDEX orders_visit_idx ON orders (visit_id) INCLUDE (salesperson_id, status, voided_at)
+    WHERE visit_id IS NOT NULL;
+CREATE INDEX orders_attention_idx ON orders (distributor_id, ordered_at)
+    WHERE status = 'rejected' OR 'cancel_requested' = ANY (flags);
+CREATE INDEX orders_new_idx ON orders (distributor_id, ordered_at, id) WHERE export_batch_id IS NULL;
 CREATE INDEX orders_batch_idx ON orders (export_batch_id, ordered_at, id)
     WHERE export_batch_id IS NOT NULL;
 CREATE INDEX orders_void_idx ON orders (distributor_id, voided_at, id) WHERE voided_at IS NOT NULL;

@@ -1,0 +1,33 @@
+import { Button } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { mdiDownload } from "@mdi/js";
+import { formatCount } from "@sambang/domain/formats";
+import { useApiQuery } from "../../Api/queries.js";
+import { Icon } from "../../Components/Icon.jsx";
+import { AUTO_REFRESH } from "../orders/orderRefresh.js";
+import { ExportNewOrdersDialog } from "./ExportNewOrdersDialog.jsx";
+
+const formatLabel = orderCount => {
+    if (orderCount === undefined) {
+        return "Export new orders";
+    }
+    return orderCount === 0 ? "No new orders" : `Export ${formatCount(orderCount, "new order")}`;
+};
+
+export const ExportNewOrdersButton = () => {
+    const query = useApiQuery("/export-batches/next", undefined, AUTO_REFRESH);
+    const [isOpen, dialog] = useDisclosure(false, { onOpen: query.refetch });
+    const orderCount = query.data?.order_count;
+    return (
+        <>
+            <Button
+                leftSection={<Icon path={mdiDownload} />}
+                disabled={orderCount === 0}
+                onClick={dialog.open}
+            >
+                {formatLabel(orderCount)}
+            </Button>
+            {isOpen && <ExportNewOrdersDialog query={query} onClose={dialog.close} />}
+        </>
+    );
+};
