@@ -1,10 +1,15 @@
 import { randomBytes } from "node:crypto";
+import { OperatorError } from "@sambang/server/commands/runCommand";
 import { connectDatabase } from "@sambang/server/database/connectDatabase";
+import { readSettings } from "@sambang/server/settings";
 import pg from "pg";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/sambang_dev";
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = "42501";
+const UNKNOWN_DATABASE_SQLSTATE = "3D000";
 
-export const getDevelopmentDatabaseUrl = () => process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+export const getDevelopmentDatabaseUrl = () =>
+    readSettings({ DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL }).databaseUrl;
 
 /** Returns the address of the database `name` on the development PostgreSQL server. */
 export const buildDatabaseUrl = name => {
@@ -13,7 +18,7 @@ export const buildDatabaseUrl = name => {
     return url.href;
 };
 
-const runMaintenanceStatement = async statement => {
+export const runMaintenanceStatement = async statement => {
     const database = await connectDatabase(buildDatabaseUrl("postgres"));
     try {
         await database.query(statement);
@@ -22,10 +27,34 @@ const runMaintenanceStatement = async statement => {
     }
 };
 
-export const createDatabase = name =>
-    runMaintenanceStatement(
-        `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
+export const createDatabase = async name => {
+    try {
+        await runMaintenanceStatement(
+            `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+        );
+    } catch (error) {
+        if (error.code !== INSUFFICIENT_PRIVILEGE_SQLSTATE) {
+            throw error;
+        }
+        throw new OperatorError(
+            `The PostgreSQL role in DATABASE_URL may not create the database ${name}. ` +
+                'Run "ALTER ROLE <role> CREATEDB" as a superuser, or name another role in DATABASE_URL.',
+        );
+    }
+};
+
+/** Like connectDatabase, but first creates the database in `databaseUrl` if it does not exist. */
+export const connectOrCreateDatabase = async databaseUrl => {
+    try {
+        return await connectDatabase(databaseUrl);
+    } catch (error) {
+        if (error.cause?.code !== UNKNOWN_DATABASE_SQLSTATE) {
+            throw error;
+        }
+        await createDatabase(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+        return connectDatabase(databaseUrl);
+    }
+};
 
 /** Creates an empty database, and returns its `url` and a function that drops it. */
 export const createTemporaryDatabase = async () => {
@@ -33,6 +62,6 @@ export const createTemporaryDatabase = async () => {
     await createDatabase(name);
     return {
         url: buildDatabaseUrl(name),
-        drop: () => runMaintenanceStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+        drop: () => runMaintenanceStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
     };
 };
