@@ -1,4 +1,5 @@
 import { ApiError } from "@sambang/domain/errors";
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 import { postActivation } from "./Api/auth.js";
 import { createHttpClient } from "./Api/httpClient.js";
@@ -28,6 +29,9 @@ export const createServices = dependencies => {
 
     // An account is reused after a sign-out, so that its storage never has two writers.
     const accountsBySalespersonId = new Map();
+
+    // Parallel starts or activations would each create a device id or an account.
+    const mutex = new Mutex();
 
     const loadAccount = async salespersonId => {
         if (!accountsBySalespersonId.has(salespersonId)) {
@@ -90,8 +94,8 @@ export const createServices = dependencies => {
         appState,
         serverUrl,
         appVersion,
-        startApp,
+        startApp: () => mutex.runExclusive(startApp),
         stopSync,
-        activatePhone,
+        activatePhone: credentials => mutex.runExclusive(() => activatePhone(credentials)),
     };
 };

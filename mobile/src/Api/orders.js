@@ -14,6 +14,7 @@ const buildOrderBody = order => ({
     revision: order.revision,
     // A synced order is sent again, as queued, after the server's database was restored.
     status: order.status === OrderStatus.CANCELLED ? OrderStatus.CANCELLED : OrderStatus.QUEUED,
+    is_resent: order.is_resent,
     number: order.number,
     customer_id: order.customer_id,
     visit_id: order.visit_id,

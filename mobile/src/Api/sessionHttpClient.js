@@ -1,7 +1,13 @@
 import { ApiError, ErrorCode } from "@sambang/domain/errors";
 import { postRefresh } from "./auth.js";
 import { createHttpClient } from "./httpClient.js";
-import { isSessionRefusal } from "./requestErrors.js";
+import { isSessionRefusal, UnexpectedResponseError } from "./requestErrors.js";
+
+// A caller takes VALIDATION_FAILED as the refusal of its own request, and would reject its order.
+const convertRefreshError = error =>
+    error.code === ErrorCode.VALIDATION_FAILED
+        ? new UnexpectedResponseError(`Refresh request is invalid: ${error.message}`)
+        : error;
 
 /**
  * Returns an axios instance that sends the tokens of `getSession()`, refreshes an expired session
@@ -62,7 +68,7 @@ export const createSessionHttpClient = (
             return rethrowError(session, error);
         }
         await ensureTokenRefreshed(session).catch(refreshError =>
-            rethrowError(session, refreshError),
+            rethrowError(session, convertRefreshError(refreshError)),
         );
         return http.request({ ...requestConfig, isRetry: true });
     });

@@ -9,12 +9,11 @@ export const createBucketTable = (storage, name, bucketCount) => {
     const bucketKeys = Array.from({ length: bucketCount }, (_, index) => `${name}/${index}`);
     const getBucketKey = id => bucketKeys[parseInt(id.slice(0, 2), 16) % bucketCount];
 
-    /** Returns `{ records, cursor }`. The cursor is null if anything is unreadable. */
+    /** Returns `{ records, cursor }`. The cursor is null if a value is missing or unreadable. */
     const readTable = async () => {
         const [cursor, ...buckets] = await storage.readValues([cursorKey, ...bucketKeys]);
-        const storedBuckets = buckets.filter(bucket => bucket !== null);
-        const readableBuckets = storedBuckets.filter(Array.isArray);
-        const isComplete = cursor !== UNREADABLE && readableBuckets.length === storedBuckets.length;
+        const readableBuckets = buckets.filter(Array.isArray);
+        const isComplete = cursor !== UNREADABLE && readableBuckets.length === bucketCount;
         return { records: new Map(readableBuckets.flat()), cursor: isComplete ? cursor : null };
     };
 

@@ -19,6 +19,8 @@ export const buildDraftOrder = ({ id, salespersonId, customer, visitId = null, n
     revision: 1,
     is_pending: false,
     is_cancel_refused: false,
+    is_resent: false,
+    is_void_resent: false,
     order_reference: null,
     reject_reason: null,
     created_at: now.toISOString(),

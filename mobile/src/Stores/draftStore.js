@@ -12,6 +12,7 @@ import {
     repriceLines,
     updateLineTotal,
 } from "./orderLines.js";
+import { findOrderCustomer, relinkLines } from "./recreatedRecords.js";
 import { parseRuleInput, RuleError } from "./RuleError.js";
 
 export const lineValuesSchema = Joi.object({
@@ -87,11 +88,15 @@ export const createDraftStore = ({ stores, clock, generateId, salespersonId }) =
         if (!storedOrder || !canEditOrder(storedOrder)) {
             throw new RuleError("This order can no longer be edited.");
         }
-        const customer = customerStore.getState().records.get(storedOrder.customer_id);
+        const customer = findOrderCustomer(storedOrder, customerStore.getState().records);
         const order = customer
             ? { ...storedOrder, ...buildCustomerSnapshot(customer) }
             : storedOrder;
-        const { lines, priceChanges } = repriceLines(order.lines, await loadCatalogue(order));
+        const catalogue = await loadCatalogue(order);
+        const { lines, priceChanges } = repriceLines(
+            relinkLines(order.lines, catalogue.products),
+            catalogue,
+        );
         store.setState({ ...INITIAL_STATE, order: replaceLines(order, lines), priceChanges });
         await saveOrder();
     };

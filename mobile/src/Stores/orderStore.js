@@ -12,6 +12,8 @@ const MAX_LAST_NUMBERS = 35;
  * Besides the spec's fields, an order has:
  * - `is_pending`: its current revision has not been answered by the server;
  * - `is_cancel_refused`: the office had accepted it before its cancellation arrived;
+ * - `is_resent`: the server had answered it before its database was restored;
+ * - `is_void_resent`: the office had voided it by then, so it is sent again as a cancellation;
  * - `updated_at`: the time of the salesperson's last change.
  */
 export const createOrderStore = ({ storage, clock, getServerOrderNumber, onPendingChange }) => {
@@ -102,7 +104,9 @@ export const createOrderStore = ({ storage, clock, getServerOrderNumber, onPendi
                 return;
             }
             const isCancelRefused =
-                sentOrder.status === OrderStatus.CANCELLED && result.status === OrderStatus.SYNCED;
+                sentOrder.status === OrderStatus.CANCELLED &&
+                result.status === OrderStatus.SYNCED &&
+                !sentOrder.is_void_resent;
             await writer.saveRecords([
                 {
                     ...sentOrder,

@@ -1,5 +1,5 @@
 import { visitNoteField } from "@sambang/domain/schemas/visit";
-import { VisitOutcome } from "@sambang/domain/visits";
+import { NO_ORDER_REASONS, VisitOutcome } from "@sambang/domain/visits";
 import dayjs from "dayjs";
 import { createCollectionStore } from "./collectionStore.js";
 import { isSubmittedOrder } from "./orderSelectors.js";
@@ -9,6 +9,9 @@ import { parseRuleInput, RuleError } from "./RuleError.js";
 export const VisitSyncState = { LOCAL: "local", SYNCED: "synced", REFUSED: "refused" };
 
 export const isVisitPending = visit => visit.sync_state === VisitSyncState.LOCAL;
+
+/** False for a visit from the server's customer history, which lacks the note. */
+export const isRecordedOnPhone = visit => visit.sync_state !== undefined;
 
 export const isVisitOpen = visit => visit.outcome === VisitOutcome.OPEN;
 
@@ -79,7 +82,10 @@ export const createVisitStore = ({
         if (!isOvernightVisit(visit, clock.now())) {
             return clock.now().toISOString();
         }
-        const activityTimes = [visit, ...orders].map(record => record.updated_at);
+        // Submitting the visit's draft at the next day's prompt does not extend the visit.
+        const activityTimes = [visit, ...orders]
+            .flatMap(record => [record.check_in_at ?? record.created_at, record.updated_at])
+            .filter(time => dayjs(time).isSame(visit.check_in_at, "day"));
         return activityTimes.sort().pop();
     };
 
@@ -91,7 +97,7 @@ export const createVisitStore = ({
             if (orders.some(isSubmittedOrder)) {
                 return { check_out_at, outcome: VisitOutcome.ORDERED };
             }
-            if (!noOrderReason) {
+            if (!NO_ORDER_REASONS.includes(noOrderReason)) {
                 throw new RuleError("Choose a reason to end this visit.");
             }
             return { check_out_at, outcome: VisitOutcome.NO_ORDER, no_order_reason: noOrderReason };

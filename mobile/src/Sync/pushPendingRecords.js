@@ -3,6 +3,7 @@ import { OrderStatus } from "@sambang/domain/orderStatus";
 import { postOrder } from "../Api/orders.js";
 import { isSessionRefusal, NoConnectionError } from "../Api/requestErrors.js";
 import { postVisit } from "../Api/visits.js";
+import { mergeNewestFirst } from "../Stores/orderSelectors.js";
 import { isOrderPending } from "../Stores/orderStore.js";
 import { isVisitPending, VisitSyncState } from "../Stores/visitStore.js";
 
@@ -31,9 +32,9 @@ const sendVisit = async (http, visit) => {
     }
 };
 
-const pushRecords = async (store, isPending, sendRecord) => {
+const pushRecords = async (store, pendingRecords, sendRecord) => {
     const errors = [];
-    for (const { id } of store.listRecords().filter(isPending)) {
+    for (const { id } of pendingRecords) {
         // The salesperson may have changed the record while earlier ones were being sent.
         const record = store.getRecord(id);
         try {
@@ -52,7 +53,14 @@ const pushRecords = async (store, isPending, sendRecord) => {
  * Pushes pending orders, then pending visits, and returns the errors of those that stay pending.
  * Throws only when no later request could succeed either.
  */
-export const pushPendingRecords = async ({ http, stores }) => [
-    ...(await pushRecords(stores.orderStore, isOrderPending, order => sendOrder(http, order))),
-    ...(await pushRecords(stores.visitStore, isVisitPending, visit => sendVisit(http, visit))),
-];
+export const pushPendingRecords = async ({ http, stores: { orderStore, visitStore } }) => {
+    // Oldest first, so that orders with one number get the same references again after a restore.
+    const orders = mergeNewestFirst(
+        orderStore.listRecords().filter(isOrderPending),
+        "submitted_at",
+    ).reverse();
+    const orderErrors = await pushRecords(orderStore, orders, order => sendOrder(http, order));
+    const visits = visitStore.listRecords().filter(isVisitPending);
+    const visitErrors = await pushRecords(visitStore, visits, visit => sendVisit(http, visit));
+    return [...orderErrors, ...visitErrors];
+};

@@ -1,18 +1,22 @@
 import { splitIntoBatches } from "@sambang/domain/batches";
-import { canEditOrder } from "@sambang/domain/orderStatus";
+import { canEditOrder, OrderStatus } from "@sambang/domain/orderStatus";
 import { listOwnOrderHeaders, mergeNewestFirst } from "../Stores/orderSelectors.js";
-import { VisitSyncState } from "../Stores/visitStore.js";
+import { isOrderPending } from "../Stores/orderStore.js";
+import { isRecordedOnPhone, VisitSyncState } from "../Stores/visitStore.js";
 
 const ORDERS_PER_WRITE = 200;
 
-/** Marks the salesperson's own orders and visits as pending, for a restored database may lack them. */
-export const requeueAcknowledgedRecords = async ({ stores, salespersonId }) => {
-    const { orderStore, visitStore, historyStore } = stores;
-    await historyStore.loadRecords();
-    const history = historyStore.getState().records;
+// The restored database may lack a void. Sent as a cancellation, the order is not delivered again.
+const buildResentOrder = (order, voids) => {
+    const resentOrder = { ...order, is_pending: true, is_resent: true };
+    return voids.has(order.id)
+        ? { ...resentOrder, status: OrderStatus.CANCELLED, is_void_resent: true }
+        : resentOrder;
+};
 
+const requeueOrders = async ({ orderStore, historyStore, voidStore }, salespersonId) => {
     const headers = listOwnOrderHeaders(
-        { orders: orderStore.getState().records, history },
+        { orders: orderStore.getState().records, history: historyStore.getState().records },
         salespersonId,
     );
     for (const batch of splitIntoBatches(headers, ORDERS_PER_WRITE)) {
@@ -20,21 +24,29 @@ export const requeueAcknowledgedRecords = async ({ stores, salespersonId }) => {
             const orders = await orderStore.readRecords(batch.map(header => header.id));
             await writer.saveRecords(
                 orders
-                    .filter(order => !canEditOrder(order))
-                    .map(order => ({ ...order, is_pending: true })),
+                    .filter(order => !canEditOrder(order) && !isOrderPending(order))
+                    .map(order => buildResentOrder(order, voidStore.getState().records)),
             );
         });
     }
+};
 
-    await visitStore.runWrite(writer => {
+const requeueVisits = ({ visitStore, historyStore }) =>
+    visitStore.runWrite(writer => {
+        const history = historyStore.getState().records;
         const archivedVisits = [...history.values()].flatMap(entry => entry.visits);
-        // A visit without `sync_state` came from the server's history and is incomplete.
-        const ownVisits = mergeNewestFirst(
-            [...archivedVisits, ...visitStore.listRecords()],
+        const visits = mergeNewestFirst(
+            [...archivedVisits.filter(isRecordedOnPhone), ...visitStore.listRecords()],
             "check_in_at",
-        ).filter(visit => visit.sync_state);
+        );
         return writer.saveRecords(
-            ownVisits.map(visit => ({ ...visit, sync_state: VisitSyncState.LOCAL })),
+            visits.map(visit => ({ ...visit, sync_state: VisitSyncState.LOCAL })),
         );
     });
+
+/** Marks the salesperson's own orders and visits as pending, for a restored database may lack them. */
+export const requeueAcknowledgedRecords = async ({ stores, salespersonId }) => {
+    await stores.historyStore.loadRecords();
+    await requeueOrders(stores, salespersonId);
+    await requeueVisits(stores);
 };
