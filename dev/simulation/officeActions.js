@@ -1,0 +1,46 @@
+import { runMasterDataChange } from "@sambang/server/database/transactions";
+import { savePriceItems } from "@sambang/server/priceLists/priceItemQueries";
+import { expireSessionTokens } from "../testing/expireSessionTokens.js";
+import { selectItem } from "./scenarios.js";
+
+const selectPriceItem = ({ priceLists, products }, index) => ({
+    priceList: selectItem(priceLists, Math.floor(index / products.length)),
+    product: selectItem(products, index),
+});
+
+/** What the office and the passing of time do. Each action takes `(company, step)`. */
+export const OFFICE_ACTIONS = {
+    setPrice: (company, { index, unit_price }) => {
+        const { priceList, product } = selectPriceItem(company, index);
+        return company.adminClient.setPrice(priceList, product, unit_price);
+    },
+
+    /** Like a long import: phones pull, and other changes start, before this one commits. */
+    commitPriceLate: (company, { index, unit_price }) => {
+        const { priceList, product } = selectPriceItem(company, index);
+        const { database, adminClient } = company;
+        return runMasterDataChange(database, adminClient.distributor.id, async change => {
+            await savePriceItems(change, priceList.id, [{ product_id: product.id, unit_price }]);
+            await change.transaction.query("SELECT pg_sleep(0.2)");
+        });
+    },
+
+    editProduct: ({ adminClient, products }, { index, active, tax_rate }) =>
+        adminClient.updateProduct(selectItem(products, index), { active, tax_rate }),
+
+    moveCustomer: (company, { index, salespersonIndex, priceListIndex, active }) =>
+        company.adminClient.updateCustomer(selectItem(company.customers, index), {
+            active,
+            price_list_id: selectItem(company.priceLists, priceListIndex).id,
+            salesperson_id:
+                salespersonIndex === null
+                    ? null
+                    : selectItem(company.salespeople, salespersonIndex).id,
+        }),
+
+    resetDevice: ({ adminClient, salespeople }, { index }) =>
+        adminClient.resetDevice(selectItem(salespeople, index)),
+
+    expireTokens: ({ database, salespeople }, { index }) =>
+        expireSessionTokens(database, selectItem(salespeople, index)),
+};
