@@ -1,6 +1,7 @@
 import { MAX_PRINTED_ORDERS } from "@sambang/domain/downloadLimits";
 import { ApiError, ErrorCode } from "@sambang/domain/errors";
 import { formatNumber } from "@sambang/domain/formats";
+import { OrderStatus } from "@sambang/domain/orderStatus";
 import sql from "sql-template-tag";
 import { queryRow, queryRows } from "../database/queries.js";
 import { buildOrderCondition, IS_COUNTED_ORDER, STATUS_CONDITIONS } from "./orderFilters.js";
@@ -17,7 +18,7 @@ const summarizeOrders = async (database, distributor, { status, ...otherFilters 
                 count(*) FILTER (WHERE ${STATUS_CONDITIONS.voided}) AS voided
             FROM orders WHERE ${buildOrderCondition(distributor, otherFilters)}`,
     );
-    const includesSyncedOrders = status === undefined || status === "synced";
+    const includesSyncedOrders = status === undefined || status === OrderStatus.SYNCED;
     return {
         total_count: status ? status_counts[status] : order_count,
         grand_total: includesSyncedOrders ? synced_total : 0,
@@ -43,7 +44,7 @@ export const listOrders = async (database, distributor, { page, page_size, ...fi
     return { rows, ...summary };
 };
 
-/** Returns `{ rows }`: every matching order with its lines, oldest first. */
+/** Returns `{ rows, total_count, grand_total }`: every matching order with its lines, oldest first. */
 export const listOrdersToPrint = async (database, distributor, filters) => {
     const rows = await queryRows(
         database,
@@ -59,5 +60,9 @@ export const listOrdersToPrint = async (database, distributor, filters) => {
                 "Choose fewer days or one salesperson.",
         });
     }
-    return { rows };
+    // Summed from `rows`, so that an order that syncs meanwhile cannot unbalance the printed page.
+    const grand_total = rows
+        .filter(order => order.status === OrderStatus.SYNCED && !order.voided_at)
+        .reduce((sum, order) => sum + order.grand_total, 0);
+    return { rows, total_count: rows.length, grand_total };
 };

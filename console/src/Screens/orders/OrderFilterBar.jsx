@@ -1,0 +1,91 @@
+import { ActionIcon, Button, Group, Menu } from "@mantine/core";
+import { mdiClose, mdiFilterVariant } from "@mdi/js";
+import { Fragment } from "react";
+import { Icon } from "../../Components/Icon.jsx";
+import { SalespersonSelect } from "../../Components/SalespersonSelect.jsx";
+import { DateRangeFilter } from "../../Components/table/DateRangeFilter.jsx";
+import { FilterBar } from "../../Components/table/FilterBar.jsx";
+import { FilterChips } from "../../Components/table/FilterChips.jsx";
+import { SearchInput } from "../../Components/table/SearchInput.jsx";
+import { EXTRA_FILTER_GROUPS, listExtraFilters } from "./extraFilters.js";
+import { ORDER_STATUSES } from "./orderStatuses.js";
+
+const ExtraFilterMenu = ({ onChange }) => (
+    <Menu width={200}>
+        <Menu.Target>
+            <ActionIcon variant="default" size={40} aria-label="More filters" title="More filters">
+                <Icon path={mdiFilterVariant} />
+            </ActionIcon>
+        </Menu.Target>
+        <Menu.Dropdown>
+            {EXTRA_FILTER_GROUPS.map(group => (
+                <Fragment key={group.label}>
+                    <Menu.Label>{group.label}</Menu.Label>
+                    {group.options.map(({ key, value, label }) => (
+                        <Menu.Item
+                            key={label}
+                            onClick={() => onChange({ ...group.clearedValues, [key]: value })}
+                        >
+                            {label}
+                        </Menu.Item>
+                    ))}
+                </Fragment>
+            ))}
+        </Menu.Dropdown>
+    </Menu>
+);
+
+const RemovableFilter = ({ label, onRemove }) => (
+    <Button
+        variant="light"
+        size="xs"
+        radius="xl"
+        fw={500}
+        aria-label={`Remove filter: ${label}`}
+        rightSection={<Icon path={mdiClose} size={16} />}
+        onClick={onRemove}
+    >
+        {label}
+    </Button>
+);
+
+export const OrderFilterBar = ({ urlState, dateRange, statusCounts }) => {
+    const { values, setValues } = urlState;
+    const extraFilters = listExtraFilters(values);
+    const statusOptions = Object.entries(ORDER_STATUSES).map(([value, { label }]) => ({
+        value,
+        label,
+        count: statusCounts?.[value],
+    }));
+
+    return (
+        <FilterBar>
+            <SearchInput urlState={urlState} placeholder="Order number or customer" />
+            <DateRangeFilter {...dateRange} />
+            <SalespersonSelect
+                aria-label="Filter by salesperson"
+                emptyLabel="All salespeople"
+                value={values.salesperson_id}
+                onChange={salesperson_id => setValues({ salesperson_id })}
+            />
+            <ExtraFilterMenu onChange={setValues} />
+            <FilterChips
+                label="Status"
+                options={statusOptions}
+                value={values.status}
+                onChange={status => setValues({ status })}
+            />
+            {extraFilters.length > 0 && (
+                <Group gap="xs" w="100%">
+                    {extraFilters.map(({ key, label }) => (
+                        <RemovableFilter
+                            key={key}
+                            label={label}
+                            onRemove={() => setValues({ [key]: "" })}
+                        />
+                    ))}
+                </Group>
+            )}
+        </FilterBar>
+    );
+};
