@@ -1,0 +1,12 @@
+import { AppState } from "react-native";
+
+export const appState = {
+    subscribeToForeground: onForeground => {
+        const subscription = AppState.addEventListener("change", state => {
+            if (state === "active") {
+                onForeground();
+            }
+        });
+        return () => subscription.remove();
+    },
+};

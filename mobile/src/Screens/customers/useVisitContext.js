@@ -1,0 +1,19 @@
+import { useMemo } from "react";
+import { useAccount, useRecords } from "../../Hooks/useAccount.js";
+import { useOpenVisit } from "../../Hooks/useOpenVisit.js";
+import { useToday } from "../../Hooks/useToday.js";
+import { mapLastVisits } from "./routeSelectors.js";
+
+/** Returns `{ lastVisits, history, openVisit, today }`, which keeps its identity until one changes. */
+export const useVisitContext = () => {
+    const { visitStore, historyStore } = useAccount();
+    const visits = useRecords(visitStore);
+    const history = useRecords(historyStore);
+    const openVisit = useOpenVisit();
+    const today = useToday();
+
+    return useMemo(
+        () => ({ lastVisits: mapLastVisits({ visits, history }), history, openVisit, today }),
+        [visits, history, openVisit, today],
+    );
+};

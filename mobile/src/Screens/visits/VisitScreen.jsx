@@ -1,0 +1,3 @@
+import { Screen } from "../../Components/Screen.jsx";
+
+export const VisitScreen = () => <Screen title="Visit" hasBackButton />;
