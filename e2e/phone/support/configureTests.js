@@ -1,0 +1,11 @@
+import { configure } from "@testing-library/react-native";
+import { closeApp } from "./testPhone.jsx";
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Sync updates the screens in the background, as on a phone, so updates happen outside act().
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(closeApp);
