@@ -5,14 +5,20 @@ import { insertMasterDataRow, updateMasterDataRow } from "../database/masterData
 import { queryPage, queryRequiredRow } from "../database/queries.js";
 import { buildFilter, buildOrderBy, buildSearchFilter } from "../database/sqlFragments.js";
 
+// The counts leave out deactivated customers and products.
 const PRICE_LISTS_TABLE = {
     name: sql`price_lists`,
     columns: sql`
         id, distributor_id, name, active, updated_at,
         (SELECT count(*) FROM customers WHERE price_list_id = price_lists.id AND active)
             AS customer_count,
-        (SELECT count(*) FROM price_items WHERE price_list_id = price_lists.id AND active)
-            AS price_count`,
+        (SELECT count(*) FROM products WHERE distributor_id = price_lists.distributor_id AND active)
+            AS product_count,
+        (SELECT count(*) FROM price_items
+            WHERE price_list_id = price_lists.id AND active AND NOT EXISTS (
+                SELECT FROM products
+                WHERE id = product_id AND distributor_id = price_lists.distributor_id AND NOT active
+            )) AS price_count`,
 };
 
 export const PRICE_LIST_SORT_EXPRESSIONS = {

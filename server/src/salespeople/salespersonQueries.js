@@ -21,6 +21,7 @@ export const SALESPERSON_SORT_EXPRESSIONS = {
     code: sql`lower(code)`,
     name: sql`lower(name)`,
     status: sql`status`,
+    customer_count: sql`customer_count`,
     last_sync_at: sql`coalesce(last_sync_at, '-infinity')`,
 };
 
@@ -31,8 +32,13 @@ const convertToColumns = ({ status, ...values }) =>
 export const listSalespeople = (database, distributorId, query) =>
     queryPage(database, {
         ...query,
-        columns: SALESPERSON_COLUMNS,
+        columns: sql`${SALESPERSON_COLUMNS}, coalesce(assigned_count, 0) AS customer_count`,
         source: sql`FROM salespeople
+            LEFT JOIN (
+                SELECT salesperson_id, count(*) AS assigned_count FROM customers
+                WHERE distributor_id = ${distributorId} AND active
+                GROUP BY salesperson_id
+            ) AS assignments ON salesperson_id = id
             WHERE distributor_id = ${distributorId}
             ${buildFilter(query.status, sql`status = ${query.status}`)}
             ${buildSearchFilter(sql`code || ' ' || name`, query.search)}`,
