@@ -1,5 +1,4 @@
 import { ErrorCode } from "@sambang/domain/errors";
-import axios from "axios";
 import { markSessionExpired } from "./queryClient.js";
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -20,35 +19,61 @@ export class RequestError extends Error {
     }
 }
 
-const readErrorBody = async response => {
-    if (!response?.headers["content-type"]?.includes("application/json")) {
-        return undefined;
-    }
-    return response.data instanceof Blob ? JSON.parse(await response.data.text()) : response.data;
+// An empty value means "no filter", which the server expects as an absent parameter.
+export const buildUrl = (path, params = {}) => {
+    const url = new URL(`/admin${path}`, window.location.origin);
+    url.search = new URLSearchParams(
+        Object.entries(params).filter(([, value]) => (value ?? "") !== ""),
+    );
+    return url.href;
 };
 
-export const httpClient = axios.create({ baseURL: "/admin", timeout: REQUEST_TIMEOUT_MS });
+const encodeBody = body =>
+    body === undefined || body instanceof FormData
+        ? { body }
+        : { body: JSON.stringify(body), headers: { "content-type": "application/json" } };
 
-httpClient.interceptors.response.use(undefined, async error => {
-    const body = await readErrorBody(error.response);
-    if (body?.code === ErrorCode.SESSION_EXPIRED) {
+/** Throws the RequestError for `errorBody`, which has a `code` only when it comes from the server. */
+export const handleFailure = (errorBody, cause) => {
+    if (errorBody?.code === ErrorCode.SESSION_EXPIRED) {
         markSessionExpired();
     }
-    // A response without a code comes from a proxy, not from the server.
-    throw new RequestError(body?.code ? body : CONNECTION_FAILURE, { cause: error });
-});
+    throw new RequestError(errorBody?.code ? errorBody : CONNECTION_FAILURE, { cause });
+};
 
-const requestBody = async config => (await httpClient.request(config)).data;
+const readJson = response => response.json();
 
-/** An empty value means "no filter", which the server expects as an absent parameter. */
-export const omitEmptyParams = (params = {}) =>
-    Object.fromEntries(Object.entries(params).filter(([, value]) => value !== ""));
+const sendRequest = async (
+    method,
+    path,
+    body,
+    { params, timeout = REQUEST_TIMEOUT_MS, readResponse = readJson } = {},
+) => {
+    let errorBody;
+    try {
+        const response = await fetch(buildUrl(path, params), {
+            method,
+            signal: AbortSignal.timeout(timeout),
+            ...encodeBody(body),
+        });
+        if (response.ok) {
+            return await readResponse(response);
+        }
+        errorBody = await response.json();
+    } catch (error) {
+        return handleFailure(undefined, error);
+    }
+    return handleFailure(errorBody);
+};
 
-/** Each method takes a path below `/admin`, returns the response body, and throws RequestError. */
+/**
+ * Each method takes a path below `/admin`, returns the response body, and throws RequestError.
+ * `options` is `{ params, timeout, readResponse }`.
+ */
 export const api = {
-    get: (url, params) => requestBody({ url, params: omitEmptyParams(params) }),
-    post: (url, data = {}, config) => requestBody({ method: "POST", url, data, ...config }),
-    put: (url, data, config) => requestBody({ method: "PUT", url, data, ...config }),
-    patch: (url, data) => requestBody({ method: "PATCH", url, data }),
-    delete: url => requestBody({ method: "DELETE", url }),
+    get: (path, params, options) => sendRequest("GET", path, undefined, { params, ...options }),
+    post: (path, body, options) => sendRequest("POST", path, body, options),
+    put: (path, body, options) => sendRequest("PUT", path, body, options),
+    patch: (path, body) => sendRequest("PATCH", path, body),
+    delete: path => sendRequest("DELETE", path),
 };

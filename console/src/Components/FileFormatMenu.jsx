@@ -1,8 +1,7 @@
 import { Button, Menu, Text } from "@mantine/core";
 import { mdiChevronDown, mdiFileDelimitedOutline, mdiFileExcelOutline } from "@mdi/js";
-import { useState } from "react";
+import { useReadAction } from "../Hooks/useReadAction.js";
 import { Icon } from "./Icon.jsx";
-import { showErrorToast } from "./toasts.jsx";
 
 export const FILE_FORMATS = [
     {
@@ -27,18 +26,7 @@ export const FILE_FORMATS = [
 
 /** Awaits `onSelect({ format, delimiter })`, and shows the message of an error that it throws. */
 export const FileFormatMenu = ({ label, onSelect, ...buttonProps }) => {
-    const [isPending, setIsPending] = useState(false);
-
-    const selectFormat = async params => {
-        setIsPending(true);
-        try {
-            await onSelect(params);
-        } catch (error) {
-            showErrorToast(error);
-        }
-        setIsPending(false);
-    };
-
+    const [selectFormat, isPending] = useReadAction(onSelect);
     return (
         <Menu>
             <Menu.Target>

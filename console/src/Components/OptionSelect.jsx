@@ -12,6 +12,7 @@ export const OptionSelect = ({ data, emptyLabel, value, ...selectProps }) => (
         nothingFoundMessage="No matches"
         openOnFocus={false}
         rightSection={<Icon path={mdiChevronDown} />}
+        rightSectionWidth={30}
         onFocus={selectProps.searchable ? event => event.target.select() : undefined}
         {...selectProps}
     />

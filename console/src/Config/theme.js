@@ -65,6 +65,9 @@ const COLORS = {
     ],
 };
 
+// Mantine's drawers are at 200 and its dropdowns at 300.
+export const Z_INDEXES = { dialog: 210, sessionDialog: 220, discardDialog: 230 };
+
 const OVERLAY_DEFAULTS = {
     closeButtonProps: { "aria-label": "Close", size: "lg" },
     overlayProps: { backgroundOpacity: 0.4 },
@@ -122,7 +125,12 @@ export const theme = createTheme({
             classNames: { item: classes.menuItem },
         },
         Modal: {
-            defaultProps: { ...OVERLAY_DEFAULTS, centered: true, radius: "xl" },
+            defaultProps: {
+                ...OVERLAY_DEFAULTS,
+                centered: true,
+                zIndex: Z_INDEXES.dialog,
+                radius: "xl",
+            },
             classNames: { title: classes.overlayTitle },
         },
         Table: {

@@ -1,13 +1,14 @@
 import { Center, Loader } from "@mantine/core";
-import { lazy, Suspense } from "react";
 import { Navigate, Outlet, useLocation } from "react-router";
 import { useSessionQuery } from "../Api/session.js";
+import { createLazyComponent } from "../Components/createLazyComponent.jsx";
 import { ErrorState } from "../Components/ErrorState.jsx";
 import { SessionContext } from "../Hooks/useSession.js";
 
-const SessionExpiredDialog = lazy(async () => ({
-    default: (await import("../Screens/auth/SessionExpiredDialog.jsx")).SessionExpiredDialog,
-}));
+const SessionExpiredDialog = createLazyComponent(
+    () => import("../Screens/auth/SessionExpiredDialog.jsx"),
+    "SessionExpiredDialog",
+);
 
 export const StartupLoader = () => (
     <Center h="100dvh" role="status" aria-label="Loading">
@@ -37,7 +38,7 @@ export const SignedInRoutes = () => {
     return (
         <SessionContext key={session.admin.id} value={session}>
             <Outlet />
-            <Suspense>{session.isExpired && <SessionExpiredDialog />}</Suspense>
+            {session.isExpired && <SessionExpiredDialog />}
         </SessionContext>
     );
 };

@@ -1,8 +1,10 @@
 import { Button } from "@mantine/core";
+import { Z_INDEXES } from "../../Config/theme.js";
 import { Dialog } from "../Dialog.jsx";
 
 export const DiscardDialog = ({ onDiscard, onClose }) => (
     <Dialog
+        zIndex={Z_INDEXES.discardDialog}
         title="Discard your changes?"
         onClose={onClose}
         actions={

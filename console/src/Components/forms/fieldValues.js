@@ -4,6 +4,9 @@ import { parseAmount, parseDecimal } from "@sambang/domain/typedNumbers";
 const usesDecimalComma = new Intl.NumberFormat().format(0.5).includes(",");
 const amountFormatter = new Intl.NumberFormat(usesDecimalComma ? "id" : "en");
 
+/** The joi messages of a field that readAmount fills. */
+export const AMOUNT_MESSAGES = { "number.base": "{{#label}} must be in whole rupiah" };
+
 export const readOptionalText = text => text.trim() || null;
 
 /** Returns a whole number, null for blank text, or NaN, which every schema refuses. */

@@ -29,7 +29,14 @@ const useLastPageRedirect = (query, urlState) => {
  * `query` comes from useListQuery and `urlState` from useUrlState. `renderSummary(query.data)` fills
  * the footer. Other props go to RowTable.
  */
-export const DataTable = ({ query, urlState, emptyState, renderSummary, ...tableProps }) => {
+export const DataTable = ({
+    query,
+    urlState,
+    emptyState,
+    noMatchAction,
+    renderSummary,
+    ...tableProps
+}) => {
     useLastPageRedirect(query, urlState);
 
     const clearButton = (
@@ -43,6 +50,7 @@ export const DataTable = ({ query, urlState, emptyState, renderSummary, ...table
             title="No matches"
             description="Nothing fits this search and these filters."
         >
+            {noMatchAction}
             {clearButton}
         </EmptyState>
     );

@@ -10,6 +10,10 @@
 
         @media (width < 48em) {
             flex: 1 1 9rem;
+
+            & input {
+                padding-inline: 0.5rem 1.5rem;
+            }
         }
     }
 }

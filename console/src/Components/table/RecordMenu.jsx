@@ -8,7 +8,8 @@ import { RowMenu } from "./RowMenu.jsx";
 
 /**
  * The RowMenu of a `record` at `path` that has `name` and `active`: Edit, `extraItems`, and
- * Deactivate or Reactivate. `deactivationText` says what stops and what stays.
+ * Deactivate or Reactivate. `deactivationText` says what stops and what stays, in a confirmation
+ * that `onDeactivate` replaces.
  */
 export const RecordMenu = ({
     path,
@@ -17,6 +18,7 @@ export const RecordMenu = ({
     editLabel = "Edit",
     extraItems = [],
     deactivationText,
+    onDeactivate,
 }) => {
     const [isConfirming, setIsConfirming] = useState(false);
     const setActive = active => api.patch(`${path}/${record.id}`, { active });
@@ -32,7 +34,7 @@ export const RecordMenu = ({
               label: "Deactivate",
               icon: mdiCancel,
               isDestructive: true,
-              onClick: () => setIsConfirming(true),
+              onClick: onDeactivate ?? (() => setIsConfirming(true)),
           }
         : { label: "Reactivate", icon: mdiRestore, onClick: reactivation.mutate };
 

@@ -81,6 +81,14 @@
 }
 
 @media screen and (width < 48em) {
+    .scrollArea {
+        overflow-x: visible;
+    }
+
+    .sortButton {
+        min-height: 2.75rem;
+    }
+
     .table,
     .table > * {
         display: block;
@@ -88,12 +96,12 @@
 
     .headerRow {
         display: flex;
-        flex-wrap: wrap;
         align-items: center;
-        column-gap: var(--mantine-spacing-sm);
+        column-gap: 0.375rem;
+        overflow-x: auto;
 
         & > th {
-            padding-inline: 0;
+            padding: 0;
         }
 
         & > th:not(:has(button, input)) {

@@ -1,11 +1,13 @@
 import { Button, Text } from "@mantine/core";
 import { Form } from "react-router";
 import { Dialog } from "../../Components/Dialog.jsx";
+import { Z_INDEXES } from "../../Config/theme.js";
 import { useSession } from "../../Hooks/useSession.js";
 import { SignInForm } from "./SignInForm.jsx";
 
 export const SessionExpiredDialog = () => (
     <Dialog
+        zIndex={Z_INDEXES.sessionDialog}
         title="Your session has ended"
         withCloseButton={false}
         closeOnEscape={false}

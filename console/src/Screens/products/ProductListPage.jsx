@@ -1,11 +1,11 @@
 import { mdiPackageVariantClosed } from "@mdi/js";
-import { formatCount, formatNumber, formatTaxRate } from "@sambang/domain/formats";
-import { hasLargeUnit } from "@sambang/domain/quantities";
+import { formatCount, formatTaxRate } from "@sambang/domain/formats";
 import { useState } from "react";
 import { useListQuery } from "../../Api/queries.js";
 import { ActiveBadge } from "../../Components/ActiveBadge.jsx";
 import { AddButton } from "../../Components/AddButton.jsx";
 import { Card } from "../../Components/Card.jsx";
+import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 import { DownloadMenu } from "../../Components/DownloadMenu.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
 import { ImportButton } from "../../Components/ImportButton.jsx";
@@ -18,14 +18,11 @@ import { RowButton } from "../../Components/table/RowButton.jsx";
 import { SearchInput } from "../../Components/table/SearchInput.jsx";
 import { useUrlState } from "../../Hooks/useUrlState.js";
 import { CategoryFilter } from "./CategoryFilter.jsx";
-import { ProductDrawer } from "./ProductDrawer.jsx";
+import { formatUnits } from "./formatUnits.js";
+
+const ProductDrawer = createLazyComponent(() => import("./ProductDrawer.jsx"), "ProductDrawer");
 
 const URL_DEFAULTS = { search: "", category: "", active: "", sort: "name", direction: "asc" };
-
-const formatUnits = product =>
-    hasLargeUnit(product)
-        ? `${formatNumber(product.units_per_large)} ${product.base_unit} per ${product.large_unit}`
-        : product.base_unit;
 
 const buildColumns = openDrawer => [
     { key: "sku", header: "SKU", isSortable: true, isNoWrap: true },

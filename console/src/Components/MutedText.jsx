@@ -1,0 +1,3 @@
+import { Text } from "@mantine/core";
+
+export const MutedText = props => <Text span inherit c="dimmed" {...props} />;
