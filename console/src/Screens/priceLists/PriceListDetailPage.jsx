@@ -1,3 +1,60 @@
+import { Group } from "@mantine/core";
+import { ErrorCode } from "@sambang/domain/errors";
+import { formatCount, formatNumber } from "@sambang/domain/formats";
+import { useParams } from "react-router";
+import { useApiQuery } from "../../Api/queries.js";
+import { ActiveBadge } from "../../Components/ActiveBadge.jsx";
+import { Card } from "../../Components/Card.jsx";
+import { DownloadMenu } from "../../Components/DownloadMenu.jsx";
+import { ImportButton } from "../../Components/ImportButton.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
+import { QueryContent } from "../../Components/QueryContent.jsx";
+import { NotFoundPage } from "../errors/NotFoundPage.jsx";
+import { PriceGrid } from "./PriceGrid.jsx";
+import { PriceListMenu } from "./PriceListMenu.jsx";
 
-export const PriceListDetailPage = () => <PageHeader title="Prices" />;
+const PARENT_LINK = { label: "Price lists", to: "/price-lists" };
+
+const formatSummary = ({ price_count, product_count, customer_count }) =>
+    `${formatNumber(price_count)} of ${formatCount(product_count, "product")} priced · used by ${formatCount(customer_count, "customer")}`;
+
+export const PriceListDetailPage = () => {
+    const query = useApiQuery(`/price-lists/${encodeURIComponent(useParams().id)}`);
+    const priceList = query.data;
+
+    if (query.error?.code === ErrorCode.NOT_FOUND) {
+        return <NotFoundPage />;
+    }
+    if (!priceList) {
+        return (
+            <>
+                <PageHeader title="Price list" parent={PARENT_LINK} />
+                <Card>
+                    <QueryContent query={query} />
+                </Card>
+            </>
+        );
+    }
+    return (
+        <>
+            <PageHeader
+                title={priceList.name}
+                subtitle={formatSummary(priceList)}
+                parent={PARENT_LINK}
+                badge={
+                    <Group gap={4}>
+                        <ActiveBadge active={priceList.active} />
+                        <PriceListMenu priceList={priceList} />
+                    </Group>
+                }
+            >
+                <ImportButton to={`/price-lists/import?price_list_id=${priceList.id}`} />
+                <DownloadMenu
+                    path="/downloads/price-items"
+                    params={{ price_list_id: priceList.id }}
+                />
+            </PageHeader>
+            <PriceGrid key={priceList.id} priceList={priceList} />
+        </>
+    );
+};

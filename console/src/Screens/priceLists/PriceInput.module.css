@@ -1,0 +1,24 @@
+.root {
+    @media (width >= 48em) {
+        margin-block: -0.25rem;
+    }
+}
+
+.input {
+    /* Keeps the focused cell clear of the top bar and the save bar. */
+    scroll-margin-block: 5rem 9rem;
+    text-align: right;
+
+    [data-changed] & {
+        background-color: var(--mantine-color-orange-0);
+        font-weight: 600;
+
+        &::placeholder {
+            color: var(--mantine-color-dimmed);
+        }
+    }
+}
+
+.error {
+    white-space: normal;
+}
