@@ -84,14 +84,14 @@ test("counts an open visit as ordered once its order arrives", async () => {
     assert.equal((await listVisits(company))[0].result, "ordered");
 });
 
-test("counts a visit with two orders once", async () => {
+test("lists a visit with two orders once", async () => {
     const company = await createCompanyWithPhone(server.url);
-    const { adminClient, phoneClient, customer, product } = company;
+    const { phoneClient, customer, product } = company;
     const { visit } = await postOrderedVisit(company);
 
     await phoneClient.postOrder(buildOrder({ customer, product, visit_id: visit.id }));
 
-    assert.equal((await adminClient.get("/admin/visits/counts")).result_counts.ordered, 1);
+    assert.deepEqual(getIds(await listVisits(company, { result: "ordered" })), [visit.id]);
 });
 
 test("shows neither the visits nor the orders of another distributor", async () => {
@@ -151,8 +151,24 @@ test("filters route customers by their salesperson", async () => {
     assert.deepEqual(await listUnvisitedCustomers(company, { salesperson_id: id }), []);
 });
 
-test("refuses a route query without dates", async () => {
-    const { adminClient } = await createMondayRoute();
+test("counts visited route customers while it lists the others", async () => {
+    const company = await createMondayRoute();
+    await postNoOrderVisit(company, { check_in_at: MONDAY_TIME });
 
-    await assert.rejects(adminClient.get("/admin/route-customers"), { status: 422 });
+    const query = { ...MONDAY_RANGE, is_visited: false };
+
+    assert.deepEqual(await company.adminClient.get("/admin/route-customers", query), {
+        rows: [],
+        total_count: 0,
+        visited_count: 1,
+        unvisited_count: 0,
+    });
+});
+
+test("includes every visit day in a route query without dates", async () => {
+    const { adminClient, customer } = await createMondayRoute();
+
+    const { rows } = await adminClient.get("/admin/route-customers");
+
+    assert.deepEqual(getIds(rows), [customer.id]);
 });

@@ -1,16 +1,26 @@
 import dayjs from "dayjs";
 import sql from "sql-template-tag";
-import { queryPage, queryRows } from "../database/queries.js";
+import { queryPage, queryRow, queryRows } from "../database/queries.js";
 import { buildFilter, buildSearchFilter } from "../database/sqlFragments.js";
 import { buildVisitCondition, CUSTOMER_SEARCH_TEXT } from "./visitQueries.js";
 
-const DAYS_PER_WEEK = 7;
+const DAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
-/** Returns the `visit_day` values that occur in the inclusive date range. */
-const listVisitDays = ({ from, to }) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_, index) => dayjs(from).add(index, "day"))
+const ROUTE_CUSTOMER_COLUMNS = sql`
+    id, code, name, address, phone, visit_day, salesperson_id,
+    (SELECT code FROM salespeople WHERE id = salesperson_id) AS salesperson_code,
+    (SELECT name FROM salespeople WHERE id = salesperson_id) AS salesperson_name,
+    (SELECT max(check_in_at) FROM visits WHERE customer_id = customers.id) AS last_visit_at`;
+
+/** Returns the `visit_day` values that occur in the inclusive date range, which may be open. */
+const listVisitDays = ({ from, to }) => {
+    if (!from || !to) {
+        return DAY_INDEXES;
+    }
+    return DAY_INDEXES.map(index => dayjs(from).add(index, "day"))
         .filter(date => !date.isAfter(to, "day"))
         .map(date => date.day());
+};
 
 /** A route customer is active and has a `visit_day` that occurs in the date range. */
 const buildRouteCondition = (distributor, dateRange) =>
@@ -34,19 +44,27 @@ export const countRouteCustomers = (database, distributor, dateRange) =>
             GROUP BY salesperson_id`,
     );
 
-export const listRouteCustomers = (database, distributor, query) => {
+/** Returns a page with `visited_count` and `unvisited_count`, which ignore `query.is_visited`. */
+export const listRouteCustomers = async (database, distributor, query) => {
     const isVisited = buildVisitedCondition(distributor, query);
-    return queryPage(database, {
-        ...query,
-        columns: sql`id, code, name, address, phone, visit_day, salesperson_id,
-            (SELECT code FROM salespeople WHERE id = salesperson_id) AS salesperson_code,
-            (SELECT name FROM salespeople WHERE id = salesperson_id) AS salesperson_name,
-            (SELECT max(check_in_at) FROM visits WHERE customer_id = customers.id) AS last_visit_at`,
-        source: sql`FROM customers
-            WHERE ${buildRouteCondition(distributor, query)}
-            ${buildFilter(query.salesperson_id, sql`salesperson_id = ${query.salesperson_id}`)}
-            ${buildFilter(query.is_visited, sql`${isVisited} = ${query.is_visited}`)}
-            ${buildSearchFilter(CUSTOMER_SEARCH_TEXT, query.search)}`,
-        orderBy: sql`lower(name), id`,
-    });
+    const source = sql`FROM customers
+        WHERE ${buildRouteCondition(distributor, query)}
+        ${buildFilter(query.salesperson_id, sql`salesperson_id = ${query.salesperson_id}`)}
+        ${buildSearchFilter(CUSTOMER_SEARCH_TEXT, query.search)}`;
+    const [page, counts] = await Promise.all([
+        queryPage(database, {
+            ...query,
+            columns: ROUTE_CUSTOMER_COLUMNS,
+            source: sql`${source}
+                ${buildFilter(query.is_visited, sql`${isVisited} = ${query.is_visited}`)}`,
+            orderBy: sql`lower(name), id`,
+        }),
+        queryRow(
+            database,
+            sql`SELECT count(*) FILTER (WHERE ${isVisited}) AS visited_count,
+                    count(*) FILTER (WHERE NOT ${isVisited}) AS unvisited_count
+                ${source}`,
+        ),
+    ]);
+    return { ...page, ...counts };
 };
