@@ -1,3 +1,26 @@
+import { SimpleGrid, Stack } from "@mantine/core";
+import { AdminRole } from "@sambang/domain/schemas/account";
 import { PageHeader } from "../../Components/PageHeader.jsx";
+import { useSession } from "../../Hooks/useSession.js";
+import { AccountCard } from "./AccountCard.jsx";
+import { CompanyCard } from "./CompanyCard.jsx";
+import { StaffCard } from "./StaffCard.jsx";
 
-export const SettingsPage = () => <PageHeader title="Settings" />;
+export const SettingsPage = () => {
+    const isOwner = useSession().admin.role === AdminRole.OWNER;
+    return (
+        <>
+            <PageHeader
+                title="Settings"
+                subtitle={!isOwner && "The owner manages company details and staff accounts."}
+            />
+            <Stack>
+                <SimpleGrid cols={{ base: 1, sm: 2 }}>
+                    {isOwner && <CompanyCard />}
+                    <AccountCard />
+                </SimpleGrid>
+                {isOwner && <StaffCard />}
+            </Stack>
+        </>
+    );
+};

@@ -1,0 +1,27 @@
+import { Button } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { Card } from "../../Components/Card.jsx";
+import { useSession } from "../../Hooks/useSession.js";
+import { PasswordChangeDrawer } from "./PasswordChangeDrawer.jsx";
+import { RoleBadge } from "./RoleBadge.jsx";
+import { SettingsTable } from "./SettingsTable.jsx";
+
+export const AccountCard = () => {
+    const { admin } = useSession();
+    const [isDrawerOpen, drawer] = useDisclosure();
+    return (
+        <Card
+            title="Your account"
+            aside={
+                <Button variant="outline" onClick={drawer.open}>
+                    Change password
+                </Button>
+            }
+        >
+            <SettingsTable
+                valuesByLabel={{ Email: admin.email, Role: <RoleBadge account={admin} /> }}
+            />
+            {isDrawerOpen && <PasswordChangeDrawer onClose={drawer.close} />}
+        </Card>
+    );
+};
