@@ -1,5 +1,9 @@
 /** The HTTP status and default user-facing message of every error code in the API. */
 export const ERROR_CATALOGUE = {
+    MALFORMED_REQUEST: {
+        status: 400,
+        message: "The request is incomplete, or its address and headers are above 16 KB.",
+    },
     INVALID_CREDENTIALS: { status: 401, message: "Wrong code or PIN" },
     SESSION_EXPIRED: { status: 401, message: "Your session has ended. Sign in again." },
     DEVICE_MISMATCH: { status: 403, message: "This phone is no longer linked to your account." },

@@ -5,7 +5,7 @@ import { registerAdminApi } from "./adminApi.js";
 import { registerPublicAdImageRoutes } from "./ads/adImageRoutes.js";
 import { createSignInLimiter } from "./auth/rateLimits.js";
 import { registerConsolePages } from "./http/consolePages.js";
-import { handleError, handleUnknownRoute } from "./http/errorHandlers.js";
+import { handleError, handleMalformedHttp, handleUnknownRoute } from "./http/errorHandlers.js";
 import { registerHealthRoutes } from "./http/healthRoutes.js";
 import { setResponseHeaders } from "./http/responseHeaders.js";
 import { registerPhoneApi } from "./phoneApi.js";
@@ -19,6 +19,7 @@ export const buildApp = async ({ database, settings }) => {
         trustProxy: settings.trustedProxies,
         requestTimeout: REQUEST_TIMEOUT_MS,
         frameworkErrors: handleError,
+        clientErrorHandler: handleMalformedHttp,
     });
     app.setErrorHandler(handleError);
     app.setNotFoundHandler(handleUnknownRoute);

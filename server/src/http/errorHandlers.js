@@ -23,6 +23,19 @@ export const handleError = (error, request, reply) => {
     return reply.code(status).send({ code, message, fields });
 };
 
+/** Answers a request that Node's HTTP parser refused, for which there is no `reply`. */
+export const handleMalformedHttp = (error, socket) => {
+    if (socket.writable) {
+        const { status, code, message } = new ApiError(ErrorCode.MALFORMED_REQUEST);
+        const body = JSON.stringify({ code, message });
+        socket.write(
+            `HTTP/1.1 ${status} Bad Request\r\nConnection: close\r\n` +
+                `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+        );
+    }
+    socket.destroy(error);
+};
+
 export const handleUnknownRoute = async () => {
     throw new ApiError(ErrorCode.NOT_FOUND, { message: "No route matches this method and path." });
 };
