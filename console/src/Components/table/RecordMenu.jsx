@@ -6,6 +6,13 @@ import { ConfirmDialog } from "../ConfirmDialog.jsx";
 import { showErrorToast, showToast } from "../toasts.jsx";
 import { RowMenu } from "./RowMenu.jsx";
 
+const DEFAULT_WORDING = {
+    deactivate: "Deactivate",
+    deactivated: "deactivated",
+    reactivate: "Reactivate",
+    reactivated: "reactivated",
+};
+
 /**
  * The RowMenu of a `record` at `path` that has `name` and `active`: Edit, `extraItems`, and
  * Deactivate or Reactivate. `deactivationText` says what stops and what stays, in a confirmation
@@ -19,33 +26,34 @@ export const RecordMenu = ({
     extraItems = [],
     deactivationText,
     onDeactivate,
+    wording = DEFAULT_WORDING,
 }) => {
     const [isConfirming, setIsConfirming] = useState(false);
     const setActive = active => api.patch(`${path}/${record.id}`, { active });
     const reactivation = useMutation({
         mutationFn: () => setActive(true),
-        onSuccess: () => showToast(`${record.name} reactivated`),
+        onSuccess: () => showToast(`${record.name} ${wording.reactivated}`),
         onError: showErrorToast,
     });
 
     const editItem = { label: editLabel, icon: mdiPencilOutline, onClick: onEdit };
     const activationItem = record.active
         ? {
-              label: "Deactivate",
+              label: wording.deactivate,
               icon: mdiCancel,
               isDestructive: true,
               onClick: onDeactivate ?? (() => setIsConfirming(true)),
           }
-        : { label: "Reactivate", icon: mdiRestore, onClick: reactivation.mutate };
+        : { label: wording.reactivate, icon: mdiRestore, onClick: reactivation.mutate };
 
     return (
         <>
             <RowMenu name={record.name} items={[editItem, ...extraItems, activationItem]} />
             {isConfirming && (
                 <ConfirmDialog
-                    title={`Deactivate ${record.name}?`}
-                    confirmLabel="Deactivate"
-                    successMessage={`${record.name} deactivated`}
+                    title={`${wording.deactivate} ${record.name}?`}
+                    confirmLabel={wording.deactivate}
+                    successMessage={`${record.name} ${wording.deactivated}`}
                     onConfirm={() => setActive(false)}
                     onClose={() => setIsConfirming(false)}
                 >

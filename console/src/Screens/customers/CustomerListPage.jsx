@@ -10,10 +10,10 @@ import { EmptyState } from "../../Components/EmptyState.jsx";
 import { ImportButton } from "../../Components/ImportButton.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { DataTable } from "../../Components/table/DataTable.jsx";
-import { RecordMenu } from "../../Components/table/RecordMenu.jsx";
 import { useUrlState } from "../../Hooks/useUrlState.js";
 import { buildCustomerColumns } from "./customerColumns.jsx";
 import { CustomerFilters } from "./CustomerFilters.jsx";
+import { CustomerMenu } from "./CustomerMenu.jsx";
 
 const CustomerDrawer = createLazyComponent(() => import("./CustomerDrawer.jsx"), "CustomerDrawer");
 const CustomerSelectionBar = createLazyComponent(
@@ -60,12 +60,7 @@ export const CustomerListPage = () => {
                     selection={selection}
                     onRowClick={openDrawer}
                     renderActions={customer => (
-                        <RecordMenu
-                            path="/customers"
-                            record={customer}
-                            onEdit={() => openDrawer(customer)}
-                            deactivationText="This customer leaves the phones at their next sync, and its unsent orders will be rejected. Its past orders and visits stay, and you can reactivate it at any time."
-                        />
+                        <CustomerMenu customer={customer} onEdit={() => openDrawer(customer)} />
                     )}
                     renderSummary={({ total_count }) => formatCount(total_count, "customer")}
                     emptyState={
