@@ -1,0 +1,65 @@
+import {
+    formatCount,
+    formatMoney,
+    formatNumber,
+    formatPercent,
+    formatTaxRate,
+} from "@sambang/domain/formats";
+import { hasLargeUnit, splitQtyBase } from "@sambang/domain/quantities";
+import { calculateCreditExcess } from "@sambang/domain/totals";
+
+export const formatItemCount = lineCount => formatCount(lineCount, "item");
+
+/** Returns "15 pcs". */
+export const formatBaseQuantity = ({ qty_base, base_unit }) =>
+    `${formatNumber(qty_base)} ${base_unit}`;
+
+export const formatDiscount = discount_pct => `${formatPercent(discount_pct)} off`;
+
+/** Returns "1,400 / pcs · 168,000 / ctn". */
+export const formatUnitPrices = (product, unit_price, formatAmount = formatNumber) => {
+    const baseUnitPrice = `${formatAmount(unit_price)} / ${product.base_unit}`;
+    if (!hasLargeUnit(product)) {
+        return baseUnitPrice;
+    }
+    return `${baseUnitPrice} · ${formatAmount(unit_price * product.units_per_large)} / ${product.large_unit}`;
+};
+
+const formatBothQuantities = line => {
+    const { largeUnitCount, baseUnitCount } = splitQtyBase(line);
+    if (largeUnitCount === 0) {
+        return formatBaseQuantity(line);
+    }
+    const remainder = baseUnitCount > 0 ? ` + ${formatNumber(baseUnitCount)}` : "";
+    return `${formatBaseQuantity(line)} (${formatNumber(largeUnitCount)} ${line.large_unit}${remainder})`;
+};
+
+/** Returns "15 pcs (1 ctn + 3) × 12,500 · 10% off". */
+export const formatLineCalculation = line => {
+    const calculation = `${formatBothQuantities(line)} × ${formatNumber(line.unit_price)}`;
+    return line.discount_pct > 0
+        ? `${calculation} · ${formatDiscount(line.discount_pct)}`
+        : calculation;
+};
+
+/** Returns "Minyak Goreng 1 L: now Rp 13,000, was Rp 12,500", for an entry of `priceChanges`. */
+export const formatPriceChange = ({ previousLine, line }) => {
+    const changes = [];
+    if (line.unit_price !== previousLine.unit_price) {
+        changes.push(
+            `now ${formatMoney(line.unit_price)}, was ${formatMoney(previousLine.unit_price)}`,
+        );
+    }
+    if (line.tax_rate !== previousLine.tax_rate) {
+        changes.push(
+            `tax now ${formatTaxRate(line.tax_rate)}, was ${formatTaxRate(previousLine.tax_rate)}`,
+        );
+    }
+    return `${line.product_name}: ${changes.join("; ")}`;
+};
+
+/** Returns "Rp 8,769 over the credit limit", or null for an order within the limit. */
+export const formatCreditWarning = order => {
+    const creditExcess = calculateCreditExcess(order);
+    return creditExcess > 0 ? `${formatMoney(creditExcess)} over the credit limit` : null;
+};

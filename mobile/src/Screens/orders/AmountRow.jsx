@@ -1,0 +1,20 @@
+import { StyleSheet } from "react-native";
+import { Row } from "../../Components/Row.jsx";
+import { Text } from "../../Components/Text.jsx";
+
+/** A `title` that wraps beside its `amount`. An amount that needs half the row moves below it. */
+export const AmountRow = ({ title, amount, weight }) => (
+    <Row canWrap align="flex-start" style={styles.row}>
+        <Text variant="label" weight={weight} style={styles.title}>
+            {title}
+        </Text>
+        <Text variant="label" weight={weight}>
+            {amount}
+        </Text>
+    </Row>
+);
+
+const styles = StyleSheet.create({
+    row: { justifyContent: "flex-end" },
+    title: { flexGrow: 1, flexBasis: "55%" },
+});

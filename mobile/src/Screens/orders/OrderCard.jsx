@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatMoney } from "@sambang/domain/formats";
+import { StyleSheet } from "react-native";
+import { Card } from "../../Components/Card.jsx";
+import { OrderStatusBadge } from "../../Components/OrderStatusBadge.jsx";
+import { Row } from "../../Components/Row.jsx";
+import { Text } from "../../Components/Text.jsx";
+import { spacing } from "../../Config/theme.js";
+import { formatItemCount } from "../../Formats/orders.js";
+import { useAccount, useRecords } from "../../Hooks/useAccount.js";
+import { AmountRow } from "./AmountRow.jsx";
+
+/** Opens the summary of the order whose `header` it shows. */
+export const OrderCard = ({ header, title = header.customer_name }) => {
+    const navigation = useNavigation();
+    const orderVoid = useRecords(useAccount().voidStore).get(header.id);
+
+    return (
+        <Card
+            onPress={() =>
+                navigation.navigate("OrderSummary", {
+                    orderId: header.id,
+                    customerId: header.customer_id,
+                })
+            }
+            style={styles.card}
+        >
+            <AmountRow title={title} amount={formatMoney(header.grand_total)} />
+            <Row canWrap style={styles.details}>
+                <Text variant="caption" color="secondary">
+                    {header.number} · {formatItemCount(header.line_count)}
+                </Text>
+                <OrderStatusBadge order={{ ...header, ...orderVoid }} />
+            </Row>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.xs },
+    details: { rowGap: spacing.xs },
+});

@@ -1,0 +1,9 @@
+import { Row } from "../../Components/Row.jsx";
+import { Text } from "../../Components/Text.jsx";
+
+export const TotalRow = ({ label, amount }) => (
+    <Row canWrap accessible aria-label={`${label}: ${amount}`}>
+        <Text variant="label">{label}</Text>
+        <Text variant="headline">{amount}</Text>
+    </Row>
+);

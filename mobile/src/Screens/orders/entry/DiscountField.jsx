@@ -1,0 +1,44 @@
+import { formatPercent } from "@sambang/domain/formats";
+import { StyleSheet } from "react-native";
+import { Chip } from "../../../Components/Chip.jsx";
+import { LabelledField } from "../../../Components/LabelledField.jsx";
+import { Row } from "../../../Components/Row.jsx";
+import { TextField } from "../../../Components/TextField.jsx";
+import { parseDiscount } from "../../../Stores/lineInput.js";
+
+const PRESET_DISCOUNTS = [0, 2, 5, 10];
+
+export const DiscountField = ({ text, error, onChangeText, onSubmitEditing }) => {
+    const { discount_pct } = parseDiscount(text);
+
+    return (
+        <LabelledField error={error}>
+            <Row canWrap>
+                {PRESET_DISCOUNTS.map(preset => (
+                    <Chip
+                        key={preset}
+                        label={formatPercent(preset)}
+                        isSelected={preset === discount_pct}
+                        onPress={() => onChangeText(String(preset))}
+                    />
+                ))}
+                <TextField
+                    accessibilityLabel="Discount in percent"
+                    suffix="%"
+                    value={text}
+                    hasError={Boolean(error)}
+                    inputMode="decimal"
+                    enterKeyHint="done"
+                    selectTextOnFocus
+                    onChangeText={onChangeText}
+                    onSubmitEditing={onSubmitEditing}
+                    style={styles.field}
+                />
+            </Row>
+        </LabelledField>
+    );
+};
+
+const styles = StyleSheet.create({
+    field: { flexGrow: 1, flexBasis: 96 },
+});

@@ -1,0 +1,42 @@
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from "react";
+
+/** Holds the search text. `selectQuery` focuses and selects it, so that typing replaces it. */
+export const useSearchField = () => {
+    const inputRef = useRef(null);
+    const [{ text, selection }, setField] = useState({ text: "" });
+    // The field shows each keystroke before the list renders its result.
+    const query = useDeferredValue(text.trim());
+
+    useEffect(() => {
+        if (selection) {
+            inputRef.current.focus();
+        }
+    }, [selection]);
+
+    const selectQuery = useCallback(
+        () =>
+            setField(field =>
+                field.text === ""
+                    ? field
+                    : { ...field, selection: { start: 0, end: field.text.length } },
+            ),
+        [],
+    );
+
+    // TextInput enforces `selection` for as long as it is set, which would pin the cursor.
+    const releaseSelection = () =>
+        setField(field => (field.selection ? { text: field.text } : field));
+
+    return {
+        query,
+        selectQuery,
+        clearQuery: () => setField({ text: "" }),
+        fieldProps: {
+            ref: inputRef,
+            value: text,
+            selection,
+            onChangeText: newText => setField({ text: newText }),
+            onSelectionChange: releaseSelection,
+        },
+    };
+};

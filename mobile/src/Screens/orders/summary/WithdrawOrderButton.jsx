@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { canCancelOrder, canEditOrder } from "@sambang/domain/orderStatus";
+import { useState } from "react";
+import { Button } from "../../../Components/Button.jsx";
+import { ConfirmSheet } from "../../../Components/ConfirmSheet.jsx";
+import { useAccount } from "../../../Hooks/useAccount.js";
+import { DiscardOrderSheet } from "../DiscardOrderSheet.jsx";
+
+const CancelButton = ({ order }) => {
+    const { orderStore } = useAccount();
+    const [isConfirming, setIsConfirming] = useState(false);
+
+    return (
+        <>
+            <Button
+                label="Cancel order"
+                variant="inverseText"
+                onPress={() => setIsConfirming(true)}
+            />
+            <ConfirmSheet
+                isVisible={isConfirming}
+                title="Cancel this order?"
+                message="It will not be delivered. It stays under Orders, where you can copy it to a new order."
+                confirmLabel="Yes, cancel it"
+                cancelLabel="Keep it"
+                isDestructive
+                onConfirm={() => orderStore.cancelOrder(order.id)}
+                onClose={() => setIsConfirming(false)}
+            />
+        </>
+    );
+};
+
+const DiscardButton = ({ order }) => {
+    const navigation = useNavigation();
+    const [isConfirming, setIsConfirming] = useState(false);
+
+    return (
+        <>
+            <Button label="Discard" variant="inverseText" onPress={() => setIsConfirming(true)} />
+            {isConfirming && (
+                <DiscardOrderSheet
+                    order={order}
+                    onDiscarded={navigation.goBack}
+                    onClose={() => setIsConfirming(false)}
+                />
+            )}
+        </>
+    );
+};
+
+/** Cancels a queued order, or discards an editable one. A change of status closes its sheet. */
+export const WithdrawOrderButton = ({ order }) => {
+    if (canEditOrder(order)) {
+        return <DiscardButton order={order} />;
+    }
+    return canCancelOrder(order) ? <CancelButton order={order} /> : null;
+};
