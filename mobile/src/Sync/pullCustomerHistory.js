@@ -12,11 +12,19 @@ export const pullCustomerHistory = async ({ http, stores }, isRerunRequested) =>
     const newCustomerIds = [...customerStore.getState().records.keys()].filter(
         id => !history.get(id)?.is_pulled,
     );
+    // The phone's own copy of an order has fields that the server's lacks.
+    const isNewOrder = order =>
+        !history.get(order.customer_id)?.orders.some(header => header.id === order.id);
 
     for (const pulledCustomerIds of splitIntoBatches(newCustomerIds, MAX_HISTORY_CUSTOMER_IDS)) {
         const { orders, last_visits } = await getCustomerHistory(http, pulledCustomerIds);
-        await orderStore.runWrite(writer => writer.saveArchivedRecords(orders));
-        await historyStore.addRecords({ orders, visits: last_visits, pulledCustomerIds });
+        const newOrders = orders.filter(isNewOrder);
+        await orderStore.runWrite(writer => writer.saveArchivedRecords(newOrders));
+        await historyStore.addRecords({
+            orders: newOrders,
+            visits: last_visits,
+            pulledCustomerIds,
+        });
         if (isRerunRequested()) {
             return;
         }
