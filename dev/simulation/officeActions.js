@@ -1,5 +1,4 @@
-import { runMasterDataChange } from "@sambang/server/database/transactions";
-import { savePriceItems } from "@sambang/server/priceLists/priceItemQueries";
+import { changePriceInTransaction } from "../testing/directChanges.js";
 import { expireSessionTokens } from "../testing/expireSessionTokens.js";
 import { selectItem } from "./scenarios.js";
 
@@ -16,14 +15,12 @@ export const OFFICE_ACTIONS = {
     },
 
     /** Like a long import: phones pull, and other changes start, before this one commits. */
-    commitPriceLate: (company, { index, unit_price }) => {
-        const { priceList, product } = selectPriceItem(company, index);
-        const { database, adminClient } = company;
-        return runMasterDataChange(database, adminClient.distributor.id, async change => {
-            await savePriceItems(change, priceList.id, [{ product_id: product.id, unit_price }]);
-            await change.transaction.query("SELECT pg_sleep(0.2)");
-        });
-    },
+    commitPriceLate: (company, { index, unit_price }) =>
+        changePriceInTransaction(
+            company.database,
+            { ...company, ...selectPriceItem(company, index) },
+            { unit_price, beforeCommit: transaction => transaction.query("SELECT pg_sleep(0.2)") },
+        ),
 
     editProduct: ({ adminClient, products }, { index, active, tax_rate }) =>
         adminClient.updateProduct(selectItem(products, index), { active, tax_rate }),
