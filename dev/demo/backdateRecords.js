@@ -12,8 +12,9 @@ export const backdateRecords = async (database, distributorId, { registeredAt, n
         sql`UPDATE orders SET voided_at = submitted_at + interval '1 minute'
             WHERE distributor_id = ${distributorId} AND voided_at IS NOT NULL`,
         sql`UPDATE export_batches
-            SET created_at = (
-                SELECT max(received_at) FROM orders WHERE export_batch_id = export_batches.id
+            SET (created_at, downloaded_at) = (
+                SELECT max(received_at), max(received_at) FROM orders
+                WHERE export_batch_id = export_batches.id
             )
             WHERE distributor_id = ${distributorId}`,
         ...Object.entries(MINUTES_SINCE_LAST_SYNC).map(
