@@ -4,6 +4,8 @@ import { formatCount, formatNumber } from "@sambang/domain/formats";
 import { AttentionDialog } from "./AttentionDialog.jsx";
 import { FigureCard } from "./FigureCard.jsx";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 const formatBreakdown = ({ rejected_count, flagged_count, cancel_request_count, phone_count }) =>
     [
         rejected_count > 0 && `${formatNumber(rejected_count)} rejected`,
@@ -12,6 +14,7 @@ const formatBreakdown = ({ rejected_count, flagged_count, cancel_request_count, 
         phone_count > 0 && formatCount(phone_count, "phone"),
     ]
         .filter(Boolean)
+        .map(part => part.replaceAll(" ", NO_BREAK_SPACE))
         .join(", ");
 
 export const AttentionCard = ({ attention, salespeople }) => {

@@ -1,11 +1,11 @@
-import { Center, Skeleton, Text } from "@mantine/core";
-import { lazy, Suspense } from "react";
+import { Box, Center, Text } from "@mantine/core";
 import { Card } from "../../Components/Card.jsx";
+import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 
-const OrderValueChart = lazy(async () => {
-    const chartModule = await import("./OrderValueChart.jsx");
-    return { default: chartModule.OrderValueChart };
-});
+const OrderValueChart = createLazyComponent(
+    () => import("./OrderValueChart.jsx"),
+    "OrderValueChart",
+);
 
 const CHART_HEIGHT = 176;
 const UNITS = [
@@ -23,7 +23,7 @@ export const OrderValueCard = ({ dailyTotals }) => {
         return (
             <Card title={title}>
                 <Center h={CHART_HEIGHT} fz="sm" c="dimmed" ta="center">
-                    No orders yet. They appear here as the phones sync.
+                    No orders in these days. New orders appear here as the phones sync.
                 </Center>
             </Card>
         );
@@ -38,11 +38,9 @@ export const OrderValueCard = ({ dailyTotals }) => {
                 </Text>
             }
         >
-            <Suspense
-                fallback={<Skeleton height={CHART_HEIGHT} role="status" aria-label="Loading" />}
-            >
+            <Box h={CHART_HEIGHT}>
                 <OrderValueChart dailyTotals={dailyTotals} unit={unit} height={CHART_HEIGHT} />
-            </Suspense>
+            </Box>
         </Card>
     );
 };

@@ -1,4 +1,4 @@
-import { Tooltip } from "@mantine/core";
+import { Tooltip, useMatches } from "@mantine/core";
 import { formatCount, formatMoney, formatNumber } from "@sambang/domain/formats";
 import dayjs from "dayjs";
 import { Link } from "react-router";
@@ -31,6 +31,7 @@ const DayBar = ({ payload, x, y, width, height, background, isToday }) => {
 };
 
 export const OrderValueChart = ({ dailyTotals, unit, height }) => {
+    const tickFormat = useMatches({ base: "D", sm: "dd D" }, { getInitialValueInEffect: false });
     const today = dailyTotals.at(-1).date;
     const formatBarLabel = amount => {
         const unitCount = amount / unit.size;
@@ -48,13 +49,13 @@ export const OrderValueChart = ({ dailyTotals, unit, height }) => {
         >
             <XAxis
                 dataKey="date"
-                height="auto"
+                height={20}
                 interval={0}
                 axisLine={false}
                 tickLine={false}
                 tickSize={4}
                 tick={LABEL_STYLE}
-                tickFormatter={date => dayjs(date).format("dd D")}
+                tickFormatter={date => dayjs(date).format(tickFormat)}
             />
             <YAxis hide domain={[0, "dataMax"]} />
             <Bar

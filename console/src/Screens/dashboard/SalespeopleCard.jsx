@@ -2,6 +2,7 @@ import { Group, Progress, Text } from "@mantine/core";
 import { formatMoney, formatNumber } from "@sambang/domain/formats";
 import { Card } from "../../Components/Card.jsx";
 import { LastSyncBadge } from "../../Components/LastSyncBadge.jsx";
+import { MutedText } from "../../Components/MutedText.jsx";
 import { NameWithCode } from "../../Components/NameWithCode.jsx";
 import { StatusBadge } from "../../Components/StatusBadge.jsx";
 import { RowTable } from "../../Components/table/RowTable.jsx";
@@ -19,11 +20,7 @@ const formatLinesPerOrder = ({ line_count, order_count }) =>
 
 const RouteProgress = ({ salesperson: { route_count, route_visited_count }, to }) => {
     if (route_count === 0) {
-        return (
-            <Text inherit c="dimmed">
-                No route
-            </Text>
-        );
+        return <MutedText>No route</MutedText>;
     }
     return (
         <FigureLink to={to}>

@@ -1,30 +1,12 @@
-import { Button, CopyButton, Group, List, Stack, Text } from "@mantine/core";
-import { mdiCheck, mdiContentCopy } from "@mdi/js";
+import { List, Stack, Text } from "@mantine/core";
 import { Card } from "../../Components/Card.jsx";
-import { Icon } from "../../Components/Icon.jsx";
 
 export const ActivationGuide = ({ distributorCode }) => (
     <Stack>
         <Card title="Your distributor code" bg="var(--brand-gradient)" c="white">
-            <Group justify="space-between" gap="xs" mb="xs">
-                <Text fz={32} fw={700} lts={3} lh={1.2} c="var(--brand-accent)">
-                    {distributorCode}
-                </Text>
-                <CopyButton value={distributorCode}>
-                    {({ copied, copy }) => (
-                        <Button
-                            variant="white"
-                            size="sm"
-                            leftSection={
-                                <Icon path={copied ? mdiCheck : mdiContentCopy} size={16} />
-                            }
-                            onClick={copy}
-                        >
-                            {copied ? "Copied" : "Copy"}
-                        </Button>
-                    )}
-                </CopyButton>
-            </Group>
+            <Text fz={32} fw={700} lts={3} lh={1.2} mb="xs" c="var(--brand-accent)">
+                {distributorCode}
+            </Text>
             <Text size="sm">It is the same for all your salespeople, and it never changes.</Text>
         </Card>
         <Card title="On the salesperson’s phone">

@@ -23,20 +23,27 @@ const formatDuration = ({ check_in_at, check_out_at }) => {
     return `${formatNumber(dayjs(check_out_at).diff(check_in_at, "minute"))} min`;
 };
 
-const renderOrder = ({ id, order_reference, grand_total, status, is_voided }) => (
-    <div key={id}>
-        <Anchor
-            component={Link}
-            to={`/orders/${id}`}
-            title={order_reference}
-            display="inline-block"
-            lh="1.5rem"
-        >
-            {formatMoney(grand_total)}
-            {is_voided && " · Voided"}
-            {status !== OrderStatus.SYNCED && ` · ${ORDER_STATUS_LABELS[status]}`}
-        </Anchor>
-    </div>
+const formatOrder = ({ grand_total, status, is_voided }) => {
+    if (is_voided) {
+        return "Voided order";
+    }
+    return status === OrderStatus.SYNCED
+        ? formatMoney(grand_total)
+        : `${ORDER_STATUS_LABELS[status]} order`;
+};
+
+const renderOrder = order => (
+    <Anchor
+        key={order.id}
+        component={Link}
+        to={`/orders/${order.id}`}
+        title={order.order_reference}
+        display="block"
+        w="fit-content"
+        lh="1.5rem"
+    >
+        {formatOrder(order)}
+    </Anchor>
 );
 
 const renderOrdersOrReason = ({ result, orders, no_order_reason }) => {
@@ -91,14 +98,13 @@ export const buildVisitColumns = ({ formatTime, formatDate }, { isSingleDay }) =
             <StatusBadge {...RESULT_BADGE_PROPS[result]}>{VISIT_RESULT_LABELS[result]}</StatusBadge>
         ),
     },
-    { key: "orders", header: "Order or reason", render: renderOrdersOrReason },
+    { key: "orders", header: "Order or reason", isNoWrap: true, render: renderOrdersOrReason },
     {
         key: "note",
         header: "Note",
-        width: 220,
         render: ({ note }) =>
             note && (
-                <Text inherit c="dimmed" style={{ overflowWrap: "anywhere" }}>
+                <Text inherit c="dimmed" miw={120} style={{ overflowWrap: "anywhere" }}>
                     {note}
                 </Text>
             ),
