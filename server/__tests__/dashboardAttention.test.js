@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { backdateLastSync } from "@sambang/dev/testing/backdateLastSync";
 import {
     postCancellation,
     postOrderedVisit,
@@ -7,7 +8,6 @@ import {
 } from "@sambang/dev/testing/fieldActivity";
 import { createCompanyWithPhone } from "@sambang/dev/testing/testCompany";
 import { startTestServer } from "@sambang/dev/testing/testServer";
-import sql from "sql-template-tag";
 
 const server = await startTestServer();
 
@@ -42,11 +42,7 @@ const createExportedCancelRequest = async () => {
 
 const createIdlePhone = async idleInterval => {
     const company = await createCompanyWithPhone(server.url);
-    await server.database.query(
-        sql`UPDATE salespeople
-            SET bound_at = now() - interval '1 day', last_sync_at = now() - ${idleInterval}::interval
-            WHERE id = ${company.salesperson.id}`,
-    );
+    await backdateLastSync(server.database, company.salesperson, idleInterval);
     return company;
 };
 
