@@ -5,11 +5,13 @@ import { LabelledField } from "../../../Components/LabelledField.jsx";
 import { Row } from "../../../Components/Row.jsx";
 import { TextField } from "../../../Components/TextField.jsx";
 import { parseDiscount } from "../../../Stores/lineInput.js";
+import { useReplaceOnFocus } from "./useReplaceOnFocus.js";
 
 const PRESET_DISCOUNTS = [0, 2, 5, 10];
 
 export const DiscountField = ({ text, error, onChangeText, onSubmitEditing }) => {
     const { discount_pct } = parseDiscount(text);
+    const inputProps = useReplaceOnFocus({ value: text, onChangeText });
 
     return (
         <LabelledField error={error}>
@@ -25,14 +27,14 @@ export const DiscountField = ({ text, error, onChangeText, onSubmitEditing }) =>
                 <TextField
                     accessibilityLabel="Discount in percent"
                     suffix="%"
-                    value={text}
+
                     hasError={Boolean(error)}
                     inputMode="decimal"
                     enterKeyHint="done"
-                    selectTextOnFocus
-                    onChangeText={onChangeText}
+
                     onSubmitEditing={onSubmitEditing}
                     style={styles.field}
+                    {...inputProps}
                 />
             </Row>
         </LabelledField>

@@ -15,6 +15,7 @@ import {
     textVariants,
 } from "../../../Config/theme.js";
 import { buildUnitTexts, listOrderUnits, parseQuantity } from "../../../Stores/lineInput.js";
+import { useReplaceOnFocus } from "./useReplaceOnFocus.js";
 
 // The largest scale at which four digits fit between the buttons at 360 dp.
 const MAX_COUNT_FONT_SCALE = 1.3;
@@ -33,8 +34,9 @@ const StepButton = ({ icon, label, isDisabled = false, onPress }) => (
     </Touchable>
 );
 
-const UnitStepper = ({ unit, canDecrease, onStep, ...inputProps }) => {
+const UnitStepper = ({ unit, canDecrease, onStep, onSubmitEditing, ...fieldProps }) => {
     const inputRef = useRef(null);
+    const inputProps = useReplaceOnFocus(fieldProps);
 
     return (
         <View style={styles.stepper}>
@@ -54,9 +56,10 @@ const UnitStepper = ({ unit, canDecrease, onStep, ...inputProps }) => {
                     aria-label={`Quantity in ${unit.name}`}
                     inputMode="numeric"
                     enterKeyHint="done"
-                    selectTextOnFocus
+
                     maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
                     cursorColor={colors.primary}
+                    onSubmitEditing={onSubmitEditing}
                     style={styles.input}
                     {...inputProps}
                 />

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useRef, useState } from "react";
 
 /** Holds the search text. `selectQuery` focuses and selects it, so that typing replaces it. */
 export const useSearchField = () => {
@@ -6,22 +6,14 @@ export const useSearchField = () => {
     const [{ text, selection }, setField] = useState({ text: "" });
     // The field shows each keystroke before the list renders its result.
     const query = useDeferredValue(text.trim());
+    const hasQuery = query !== "";
 
-    useEffect(() => {
-        if (selection) {
+    const selectQuery = useCallback(() => {
+        if (hasQuery) {
             inputRef.current.focus();
+            setField(field => ({ ...field, selection: { start: 0, end: field.text.length } }));
         }
-    }, [selection]);
-
-    const selectQuery = useCallback(
-        () =>
-            setField(field =>
-                field.text === ""
-                    ? field
-                    : { ...field, selection: { start: 0, end: field.text.length } },
-            ),
-        [],
-    );
+    }, [hasQuery]);
 
     // TextInput enforces `selection` for as long as it is set, which would pin the cursor.
     const releaseSelection = () =>

@@ -6,17 +6,21 @@ import { ConfirmSheet } from "../../../Components/ConfirmSheet.jsx";
 import { useAccount } from "../../../Hooks/useAccount.js";
 import { DiscardOrderSheet } from "../DiscardOrderSheet.jsx";
 
+// The sheet stays open when the order syncs behind it, so that confirming says why it is too late.
 const CancelButton = ({ order }) => {
     const { orderStore } = useAccount();
     const [isConfirming, setIsConfirming] = useState(false);
+    const closeSheet = () => setIsConfirming(false);
 
     return (
         <>
-            <Button
-                label="Cancel order"
-                variant="inverseText"
-                onPress={() => setIsConfirming(true)}
-            />
+            {canCancelOrder(order) && (
+                <Button
+                    label="Cancel order"
+                    variant="inverseText"
+                    onPress={() => setIsConfirming(true)}
+                />
+            )}
             <ConfirmSheet
                 isVisible={isConfirming}
                 title="Cancel this order?"
@@ -24,8 +28,8 @@ const CancelButton = ({ order }) => {
                 confirmLabel="Yes, cancel it"
                 cancelLabel="Keep it"
                 isDestructive
-                onConfirm={() => orderStore.cancelOrder(order.id)}
-                onClose={() => setIsConfirming(false)}
+                onConfirm={() => orderStore.cancelOrder(order.id).finally(closeSheet)}
+                onClose={closeSheet}
             />
         </>
     );
@@ -49,10 +53,6 @@ const DiscardButton = ({ order }) => {
     );
 };
 
-/** Cancels a queued order, or discards an editable one. A change of status closes its sheet. */
-export const WithdrawOrderButton = ({ order }) => {
-    if (canEditOrder(order)) {
-        return <DiscardButton order={order} />;
-    }
-    return canCancelOrder(order) ? <CancelButton order={order} /> : null;
-};
+/** Discards an editable order, or cancels a queued one. */
+export const WithdrawOrderButton = ({ order }) =>
+    canEditOrder(order) ? <DiscardButton order={order} /> : <CancelButton order={order} />;
