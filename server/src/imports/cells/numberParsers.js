@@ -3,14 +3,14 @@ import Big from "big.js";
 import { CellError, quoteText } from "./CellError.js";
 import { isDashCell, normalizeWords } from "./cells.js";
 
-const EXPONENT_PATTERN = /^\d[.,](\d+)E\+(\d+)$/i;
+const EXPONENT_PATTERN = /^\d(?:[.,](\d+))?E\+(\d+)$/i;
 const TAX_RATE_PATTERN = /^(?:ppn *)?(\d+(?:[.,]\d+)?) *(%)?$/i;
 const TAX_EXEMPT_PATTERN = /^((non|bebas|tanpa) ?(ppn|pajak)|bebas|exempt|none)$/;
 
 /** 1.2500E+04 has every digit of 12500, but 1.25E+04 may be a rounded 12,499 and returns NaN. */
 const parseWholeNumber = text => {
-    const [, decimals, exponent] = text.match(EXPONENT_PATTERN) ?? [];
-    return decimals?.length >= Number(exponent)
+    const [, decimals = "", exponent] = text.match(EXPONENT_PATTERN) ?? [];
+    return exponent && decimals.length >= Number(exponent)
         ? Number(text.replace(",", "."))
         : parseAmount(text.normalize("NFKC"));
 };

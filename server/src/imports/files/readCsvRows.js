@@ -1,57 +1,56 @@
 import { MAX_IMPORT_ROWS } from "@sambang/domain/imports";
-import { CsvError, parse } from "csv-parse/sync";
 import Papa from "papaparse";
 import { createTextCell, isFilledCell, MAX_COLUMN_COUNT } from "../cells/cells.js";
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from "../layout/findHeader.js";
 import { createFileError, createTooManyRowsError } from "./fileErrors.js";
 
-const DELIMITERS = [",", ";", "\t", "|"];
+const HEADER_SEARCH_LENGTH = 100_000;
 const ANY_DELIMITER_PATTERN = /[,;\t|]/;
 
 // Excel neither shows nor numbers this line.
 const SEPARATOR_LINE_PATTERN = /^"?sep=.\S*\n/i;
 
-/** A title above the header misleads the detection, and so do commas in the data. */
+/** Gives papaparse the header line alone, since a title or commas in the data would mislead it. */
 const detectDelimiter = (text, columnNames) => {
-    const lines = text.split(/\n+/, HEADER_SEARCH_ROW_COUNT);
+    const lines = text.slice(0, HEADER_SEARCH_LENGTH).split(/\n+/, HEADER_SEARCH_ROW_COUNT);
     const { index, isRecognized } = findHeader(
         lines.map(line => line.split(ANY_DELIMITER_PATTERN, MAX_COLUMN_COUNT)),
         columnNames,
     );
     const sample = isRecognized ? lines[index] : lines.slice(index).join("\n");
-    return Papa.parse(sample, { delimitersToGuess: DELIMITERS, skipEmptyLines: "greedy" }).meta
-        .delimiter;
+    return Papa.parse(sample, { skipEmptyLines: "greedy" }).meta.delimiter;
 };
 
-const createSyntaxError = ({ records, empty_lines }) =>
+/** People type `a, "b, c"`, but papaparse sees an opening quote only right after the delimiter. */
+const trimQuotedCells = (text, delimiter) =>
+    text.replace(new RegExp(`(^|[\n${delimiter}]) *((?:"[^"]*")+)`, "g"), "$1$2");
+
+const createQuoteError = rowNumber =>
     createFileError(
-        `Row ${records + empty_lines + 1} has a quotation mark (") that is not closed where its ` +
-            "cell ends. Remove the mark, or save the file as XLSX.",
+        `Row ${rowNumber} has a quotation mark (") that is not closed where its cell ends. ` +
+            "Remove the mark, or save the file as XLSX.",
     );
 
 export const readCsvRows = (fileText, columnNames) => {
     const text = fileText.replace(/\r\n?/g, "\n").replace(SEPARATOR_LINE_PATTERN, "");
+    const delimiter = detectDelimiter(text, columnNames);
     const rows = [];
-    const addRow = (values, { records, empty_lines }) => {
+    let rowNumber = 0;
+
+    const addRow = ({ data: values, errors }) => {
+        rowNumber += 1;
+        if (errors.length > 0) {
+            throw createQuoteError(rowNumber);
+        }
         const cells = values.slice(0, MAX_COLUMN_COUNT).map(createTextCell);
         if (cells.some(isFilledCell)) {
-            rows.push({ number: records + empty_lines, cells });
+            rows.push({ number: rowNumber, cells });
         }
         if (rows.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT) {
             throw createTooManyRowsError();
         }
     };
-    try {
-        parse(text, {
-            delimiter: detectDelimiter(text, columnNames),
-            ltrim: true,
-            relax_quotes: true,
-            relax_column_count: true,
-            skip_empty_lines: true,
-            on_record: addRow,
-        });
-    } catch (error) {
-        throw error instanceof CsvError ? createSyntaxError(error) : error;
-    }
+
+    Papa.parse(trimQuotedCells(text, delimiter), { delimiter, newline: "\n", step: addRow });
     return rows;
 };

@@ -6,6 +6,7 @@ const TOTAL_PATTERN =
 const NOTE_PATTERN =
     /^([*#]+\)? |(catatan|keterangan|ket|nb|notes?) ?:|(dicetak|printed)\b|(halaman|hal\.?|page) \d)/i;
 const NUMERIC_PATTERN = /^(rp\.?)?[\d\s.,%:-]+$/i;
+const UNIT_LABEL_PATTERN = /^\(?(rp\.?|idr|%)\)?$/i;
 const SENTENCE_PATTERN = /\S\s+\S+\s+\S/;
 
 const getFilledTexts = row => row.cells.filter(isFilledCell).map(cell => cell.text);
@@ -30,8 +31,8 @@ export const findIgnoredRows = ({ titleRows, headerRow, rows, mapping }, keyFiel
             return undefined;
         }
         const texts = getFilledTexts(row);
-        if (headingLines.has(texts.join())) {
-            return "Repeats the heading";
+        if (headingLines.has(texts.join()) || texts.every(text => UNIT_LABEL_PATTERN.test(text))) {
+            return "A heading";
         }
         if (isTotalRow(texts, key)) {
             return "A total";

@@ -79,6 +79,7 @@ const planPriceImport = async (database, distributorId, table, options) => {
     for (const price of await listAllPrices(database, distributorId)) {
         storedPrices.set(buildPriceKey(price.product_id, price.price_list), price.unit_price);
     }
+    const storedListNames = new Set(priceLists.map(list => list.name));
     const chosenList = findChosenPriceList(priceLists, options);
     const basis = resolvePriceBasis(table, options);
     const readPriceListName = createPriceListNameReader(priceLists);
@@ -103,7 +104,13 @@ const planPriceImport = async (database, distributorId, table, options) => {
         }
         return {
             name,
-            record: { price_list, product_id, base_unit, unit_price: price.unit_price },
+            record: {
+                price_list,
+                is_new_price_list: !storedListNames.has(price_list),
+                product_id,
+                base_unit,
+                unit_price: price.unit_price,
+            },
             conversion: price.conversion,
             ...describeResult(storedPrices.get(priceKey) ?? null, price.unit_price),
         };
