@@ -1,61 +1,8 @@
 import Joi from "joi";
 import { sendRequest } from "./httpClient.js";
+import { PAGE_SCHEMAS } from "./pageSchemas.js";
 
-const text = Joi.string().allow("");
-const nullableText = text.allow(null);
-const number = Joi.number();
-const nullableNumber = number.allow(null);
-
-const createRowSchema = fields => Joi.object({ id: text, active: Joi.boolean(), ...fields });
-
-const createPageSchema = (...rowSchemas) =>
-    Joi.object({
-        rows: Joi.array().items(...rowSchemas),
-        has_more: Joi.boolean(),
-        next_since: nullableText,
-        next_after_id: nullableText,
-        total_count: number.optional(),
-    });
-
-const PAGE_SCHEMAS = {
-    customers: createPageSchema(
-        createRowSchema({
-            code: text,
-            name: text,
-            address: text,
-            phone: nullableText,
-            price_list_id: text,
-            credit_limit: nullableNumber,
-            visit_day: nullableNumber,
-        }),
-        Joi.object({ id: text, removed: Joi.valid(true) }),
-    ),
-    products: createPageSchema(
-        createRowSchema({
-            sku: text,
-            name: text,
-            category: text,
-            base_unit: text,
-            large_unit: nullableText,
-            units_per_large: number,
-            tax_rate: number,
-        }),
-    ),
-    price_lists: createPageSchema(createRowSchema({ name: text })),
-    price_items: createPageSchema(createRowSchema({ product_id: text, unit_price: number })),
-    news: createPageSchema(createRowSchema({ title: text, body: text, publish_date: text })),
-    ads: createPageSchema(
-        createRowSchema({
-            title: text,
-            text,
-            link_url: nullableText,
-            image_path: nullableText,
-            start_date: text,
-            end_date: text,
-        }),
-    ),
-    order_voids: createPageSchema(Joi.object({ id: text, void_reason: text })),
-};
+const text = Joi.string();
 
 const configSchema = Joi.object({
     min_version: Joi.string().pattern(/^\d+\.\d+\.\d+$/),
@@ -70,7 +17,7 @@ const historySchema = Joi.object({
             customer_id: text,
             number: text,
             submitted_at: text,
-            grand_total: number,
+            grand_total: Joi.number(),
             lines: Joi.array(),
         }),
     ),

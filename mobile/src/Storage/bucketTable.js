@@ -14,7 +14,9 @@ export const createBucketTable = (storage, name, bucketCount) => {
         const [cursor, ...buckets] = await storage.readValues([cursorKey, ...bucketKeys]);
         const readableBuckets = buckets.filter(Array.isArray);
         const isComplete = cursor !== UNREADABLE && readableBuckets.length === bucketCount;
-        return { records: new Map(readableBuckets.flat()), cursor: isComplete ? cursor : null };
+        // concat is faster than flat, and Home waits for this read.
+        const records = new Map([].concat(...readableBuckets));
+        return { records, cursor: isComplete ? cursor : null };
     };
 
     const writeBuckets = (keys, { records, cursor }) => {
