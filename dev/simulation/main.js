@@ -1,9 +1,6 @@
 import { parseArgs } from "node:util";
 import { OperatorError, runCommand } from "@sambang/server/commands/runCommand";
-import { readSettings } from "@sambang/server/settings";
-import { startServer } from "@sambang/server/startServer";
-import { createTemporaryDatabase } from "../databases.js";
-import { buildServerEnvironment } from "../testing/serverEnvironment.js";
+import { runWithTemporaryServer } from "../testing/temporaryServer.js";
 import { runSimulation } from "./runSimulation.js";
 
 const SCENARIOS_PER_PROGRESS_LINE = 10;
@@ -32,20 +29,12 @@ const printProgress = ({ scenarioCount, orderCount }) => {
 
 await runCommand(async () => {
     const options = parseOptions();
-    const temporaryDatabase = await createTemporaryDatabase();
-    const server = await startServer(readSettings(buildServerEnvironment(temporaryDatabase.url)));
-    try {
-        const { scenarioCount, orderCount, counts } = await runSimulation(server, {
-            ...options,
-            onProgress: printProgress,
-        });
-        console.table(Object.fromEntries(Object.entries(counts).sort()));
-        console.log(
-            `Every invariant held for ${orderCount} orders in ${scenarioCount} scenarios ` +
-                `from seed ${options.seed}, in ${Math.round(process.uptime())} s.`,
-        );
-    } finally {
-        await server.stop();
-        await temporaryDatabase.drop();
-    }
+    const { scenarioCount, orderCount, counts } = await runWithTemporaryServer(server =>
+        runSimulation(server, { ...options, onProgress: printProgress }),
+    );
+    console.table(Object.fromEntries(Object.entries(counts).sort()));
+    console.log(
+        `Every invariant held for ${orderCount} orders in ${scenarioCount} scenarios ` +
+            `from seed ${options.seed}, in ${Math.round(process.uptime())} s.`,
+    );
 });

@@ -4,6 +4,11 @@ import { createScenarioArbitrary } from "./scenarios.js";
 
 const STEPS_PER_SCENARIO = 300;
 
+// Each scenario registers its own distributor, so several can share the server.
+const PARALLEL_SCENARIO_COUNT = 4;
+
+const scenarioArbitrary = createScenarioArbitrary(STEPS_PER_SCENARIO);
+
 const createCounts = () => {
     const totals = {};
     return {
@@ -19,19 +24,34 @@ const createCounts = () => {
  * orders. Throws, with the scenario's seed, when an invariant does not hold.
  */
 export const runSimulation = async (server, { seed, minOrderCount, onProgress }) => {
-    const arbitrary = createScenarioArbitrary(STEPS_PER_SCENARIO);
     const counts = createCounts();
-    let scenarioCount = 0;
-    let orderCount = 0;
-    while (orderCount < minOrderCount) {
-        const scenarioSeed = seed + scenarioCount;
-        // Real requests overlap differently in each run, so a failing scenario cannot be shrunk.
-        const [scenario] = fc.sample(arbitrary, { seed: scenarioSeed, numRuns: 1, unbiased: true });
-        orderCount += await runScenario(server, scenario, counts).catch(cause => {
-            throw new Error(`The scenario with seed ${scenarioSeed} failed`, { cause });
-        });
-        scenarioCount += 1;
-        onProgress?.({ scenarioCount, orderCount });
+    const progress = { scenarioCount: 0, orderCount: 0 };
+    let nextSeed = seed;
+    let failure = null;
+
+    const runScenarios = async () => {
+        while (!failure && progress.orderCount < minOrderCount) {
+            const scenarioSeed = nextSeed++;
+            // Real requests overlap differently in each run, so a failing scenario is not shrunk.
+            const [scenario] = fc.sample(scenarioArbitrary, {
+                seed: scenarioSeed,
+                numRuns: 1,
+                unbiased: true,
+            });
+            try {
+                const orderCount = await runScenario(server, scenario, counts);
+                progress.orderCount += orderCount;
+                progress.scenarioCount += 1;
+                onProgress?.(progress);
+            } catch (cause) {
+                failure ??= new Error(`The scenario with seed ${scenarioSeed} failed`, { cause });
+            }
+        }
+    };
+
+    await Promise.all(Array.from({ length: PARALLEL_SCENARIO_COUNT }, runScenarios));
+    if (failure) {
+        throw failure;
     }
-    return { scenarioCount, orderCount, counts: counts.totals };
+    return { ...progress, counts: counts.totals };
 };

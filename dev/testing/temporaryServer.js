@@ -1,0 +1,19 @@
+import { readSettings } from "@sambang/server/settings";
+import { startServer } from "@sambang/server/startServer";
+import closeWithGrace from "close-with-grace";
+import { createTemporaryDatabase } from "../databases.js";
+import { buildServerEnvironment } from "./serverEnvironment.js";
+
+/** Runs a script's `work(server)` on a temporary database, which is dropped after Ctrl+C too. */
+export const runWithTemporaryServer = async work => {
+    const temporaryDatabase = await createTemporaryDatabase();
+    const signalHandlers = closeWithGrace({ delay: false }, () => temporaryDatabase.drop());
+    const server = await startServer(readSettings(buildServerEnvironment(temporaryDatabase.url)));
+    try {
+        return await work(server);
+    } finally {
+        await server.stop();
+        signalHandlers.uninstall();
+        await temporaryDatabase.drop();
+    }
+};
