@@ -19,6 +19,8 @@ export const startPreview = async ({ serverUrl, port = 0 }) => {
         server: {
             host: "127.0.0.1",
             port,
+            // IndexedDB is per origin, so another port would be another phone.
+            strictPort: true,
             proxy: {
                 [`${API_PATH}/`]: {
                     target: serverUrl,

@@ -7,5 +7,6 @@ export default {
     setupFilesAfterEnv: ["./support/configureTests.js"],
     // With a cold cache, the first render in each worker also transforms React Native.
     testTimeout: 180_000,
+    clearMocks: true,
     maxWorkers: 2,
 };

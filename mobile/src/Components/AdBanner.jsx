@@ -28,7 +28,7 @@ export const AdBanner = () => {
                 <Text variant="small" weight="medium" numberOfLines={1}>
                     {ad.title}
                 </Text>
-                <Text variant="caption" color="secondary" numberOfLines={1}>
+                <Text variant="caption" color="secondary" numberOfLines={2}>
                     {ad.text}
                 </Text>
             </Fill>

@@ -1,10 +1,11 @@
 import { useEffect } from "react";
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, spacing } from "../Config/theme.js";
 import { useSheetSlide } from "../Hooks/useSheetSlide.js";
 import { useSnackbar } from "../Hooks/useSnackbar.js";
 import { Fill } from "./Fill.jsx";
+import { FormScrollView } from "./FormScrollView.jsx";
 import { KeyboardSafeView } from "./KeyboardSafeView.jsx";
 import { Snackbar } from "./Snackbar.jsx";
 import { Text } from "./Text.jsx";
@@ -41,9 +42,9 @@ const OpenSheet = ({ title, subtitle, footer, onClose, children }) => {
                         </Text>
                     </View>
                     <View style={styles.body}>
-                        <ScrollView
+                        <FormScrollView
                             alwaysBounceVertical={false}
-                            keyboardShouldPersistTaps="handled"
+
                             contentContainerStyle={styles.content}
                         >
                             {Boolean(subtitle) && (
@@ -52,7 +53,7 @@ const OpenSheet = ({ title, subtitle, footer, onClose, children }) => {
                                 </Text>
                             )}
                             {children}
-                        </ScrollView>
+                        </FormScrollView>
                         <Snackbar isInSheet />
                     </View>
                     {footer && <View style={styles.footer}>{footer}</View>}

@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { brandGradient, spacing } from "../Config/theme.js";
 import { useNativeViews } from "../Hooks/useServices.js";
 import { Fill } from "./Fill.jsx";
+import { FormScrollView } from "./FormScrollView.jsx";
 import { KeyboardSafeView } from "./KeyboardSafeView.jsx";
 import { Snackbar } from "./Snackbar.jsx";
 
@@ -16,13 +17,13 @@ export const BrandScreen = ({ footer, children }) => {
             <KeyboardSafeView bottomInset={insets.bottom}>
                 <Fill style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
                     <Fill>
-                        <ScrollView
+                        <FormScrollView
                             alwaysBounceVertical={false}
-                            keyboardShouldPersistTaps="handled"
+
                             contentContainerStyle={styles.content}
                         >
                             {children}
-                        </ScrollView>
+                        </FormScrollView>
                         <Snackbar />
                     </Fill>
                     {footer && <View style={styles.footer}>{footer}</View>}

@@ -6,10 +6,20 @@ import { Text } from "./Text.jsx";
 
 const VARIANTS = {
     primary: { color: "inverse", fill: colors.primary, pressedFill: colors.primaryDark },
-    outline: { color: "link", border: colors.primary, pressedFill: colors.tint },
+    outline: {
+        color: "link",
+        fill: colors.surface,
+        border: colors.primary,
+        pressedFill: colors.tint,
+    },
     text: { color: "link", pressedFill: colors.tint },
     danger: { color: "inverse", fill: colors.error, pressedFill: colors.errorDark },
-    dangerOutline: { color: "error", border: colors.error, pressedFill: tones.error.fill },
+    dangerOutline: {
+        color: "error",
+        fill: colors.surface,
+        border: colors.error,
+        pressedFill: tones.error.fill,
+    },
     inverse: { color: "primaryDark", fill: colors.surface, pressedFill: colors.tint },
     inverseText: { color: "inverse", pressedFill: colors.translucentWhite },
     accentText: { color: "accent", pressedFill: colors.translucentWhite },

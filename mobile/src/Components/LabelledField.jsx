@@ -12,9 +12,11 @@ export const LabelledField = ({ label, error, style, children }) => (
         )}
         {children}
         {Boolean(error) && (
-            <Text role="alert" aria-live="polite" variant="caption" color="error">
-                {error}
-            </Text>
+            <View accessible role="alert" aria-live="polite">
+                <Text variant="caption" color="error">
+                    {error}
+                </Text>
+            </View>
         )}
     </View>
 );

@@ -3,7 +3,7 @@ import { colors, radii, tones } from "../Config/theme.js";
 
 /** `fraction` is from 0 to 1. `label` is read by screen readers. */
 export const ProgressBar = ({ label, fraction, tone = "info", style }) => {
-    const percent = Math.round(Math.min(fraction, 1) * 100);
+    const percent = Math.round(fraction * 100);
     return (
         <View
             accessible

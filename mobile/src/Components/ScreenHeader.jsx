@@ -2,14 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, spacing } from "../Config/theme.js";
-import { Fill } from "./Fill.jsx";
 import { IconButton } from "./IconButton.jsx";
 import { OfflineChip } from "./OfflineChip.jsx";
+import { Row } from "./Row.jsx";
 import { Text } from "./Text.jsx";
 
 export const ScreenHeader = ({ title, maxTitleLines, subtitle, hasBackButton, action }) => {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
+    const isFull = hasBackButton && Boolean(action);
 
     return (
         <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -22,25 +23,34 @@ export const ScreenHeader = ({ title, maxTitleLines, subtitle, hasBackButton, ac
                         onPress={() => navigation.goBack()}
                     />
                 )}
-                <Fill style={[styles.titles, !hasBackButton && styles.leadingTitles]}>
-                    <Text
-                        role="heading"
-                        variant="title"
-                        color="inverse"
-                        numberOfLines={maxTitleLines}
-                    >
-                        {title}
-                    </Text>
-                    {Boolean(subtitle) && (
-                        <Text variant="caption" color="inverse" numberOfLines={1}>
-                            {subtitle}
+                <Row
+                    canWrap
+                    style={[
+                        styles.content,
+                        !hasBackButton && styles.leadingContent,
+                        !action && styles.trailingContent,
+                    ]}
+                >
+                    <View style={styles.titles}>
+                        <Text
+                            role="heading"
+                            variant="title"
+                            color="inverse"
+                            numberOfLines={maxTitleLines}
+                        >
+                            {title}
                         </Text>
-                    )}
-                </Fill>
-                {!hasBackButton && <OfflineChip style={!action && styles.trailingChip} />}
+                        {Boolean(subtitle) && (
+                            <Text variant="caption" color="inverse" numberOfLines={1}>
+                                {subtitle}
+                            </Text>
+                        )}
+                    </View>
+                    {!isFull && <OfflineChip style={styles.chip} />}
+                </Row>
                 {action}
             </View>
-            {hasBackButton && <OfflineChip style={styles.chipUnderTitle} />}
+            {isFull && <OfflineChip style={styles.chipUnderTitle} />}
         </View>
     );
 };
@@ -48,9 +58,11 @@ export const ScreenHeader = ({ title, maxTitleLines, subtitle, hasBackButton, ac
 const styles = StyleSheet.create({
     header: { paddingHorizontal: spacing.xs, backgroundColor: colors.primary },
     row: { flexDirection: "row", alignItems: "center", minHeight: sizes.header },
-    titles: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
-    leadingTitles: { paddingLeft: spacing.md },
-    trailingChip: { marginRight: spacing.md },
+    content: { flex: 1, paddingVertical: spacing.xs },
+    leadingContent: { paddingLeft: spacing.md },
+    trailingContent: { paddingRight: spacing.md },
+    titles: { maxWidth: "100%" },
+    chip: { marginVertical: spacing.xs },
     chipUnderTitle: {
         alignSelf: "flex-start",
         marginLeft: sizes.touchTarget,

@@ -1,13 +1,10 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { spacing } from "../Config/theme.js";
+import { FormScrollView } from "./FormScrollView.jsx";
 
 /** The scrolling body of a screen, with the standard margins and gap between cards. */
 export const ScrollContent = scrollViewProps => (
-    <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        {...scrollViewProps}
-    />
+    <FormScrollView contentContainerStyle={styles.content} {...scrollViewProps} />
 );
 
 const styles = StyleSheet.create({

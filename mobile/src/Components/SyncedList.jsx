@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
@@ -20,6 +21,7 @@ export const SyncedList = ({ data, emptyState, filterKey, ref, ...listProps }) =
     const ownRef = useRef(null);
     const listRef = ref ?? ownRef;
 
+    useScrollToTop(listRef);
     useEffect(() => {
         listRef.current?.scrollToTop({ animated: false });
     }, [listRef, filterKey]);

@@ -24,6 +24,7 @@ export const useAction = (action, failureMessage) => {
                 await result;
             }
         } catch (error) {
+            console.debug("Action failed", error);
             showSnackbar({ message: formatActionError(error, failureMessage), isError: true });
         } finally {
             isRunningRef.current = false;

@@ -47,6 +47,12 @@ const TabButton = ({ name, options, isSelected, onPress }) => {
     );
 };
 
+const openTab = (navigation, route) => {
+    // The list of the tab that is already open returns to its top on this event.
+    navigation.emit({ type: "tabPress", target: route.key });
+    navigation.navigate(route.name, route.params);
+};
+
 /** Reads each tab's `icon`, `selectedIcon`, `badgeCount` and `badgeDescription` options. */
 export const TabBar = ({ state, descriptors, navigation, insets }) => (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -56,7 +62,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
                 name={route.name}
                 options={descriptors[route.key].options}
                 isSelected={state.index === index}
-                onPress={() => navigation.navigate(route.name, route.params)}
+                onPress={() => openTab(navigation, route)}
             />
         ))}
     </View>
@@ -65,6 +71,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
 const styles = StyleSheet.create({
     bar: {
         flexDirection: "row",
+        paddingHorizontal: spacing.xs,
         borderTopWidth: StyleSheet.hairlineWidth,
         borderTopColor: colors.divider,
         backgroundColor: colors.surface,

@@ -15,8 +15,17 @@ export const FirstSyncScreen = () => {
     const { sync, signOut } = useAccount();
     const { progress, failure } = useSyncStatus();
 
+    const failureActions = (
+        <Row>
+            <Button label="Sign out" variant="inverseText" onPress={signOut} />
+            <Fill>
+                <Button label="Retry" icon="refresh" variant="inverse" onPress={sync.syncNow} />
+            </Fill>
+        </Row>
+    );
+
     return (
-        <BrandScreen>
+        <BrandScreen footer={failure && failureActions}>
             <BrandMark />
             <BrandCard>
                 <View>
@@ -27,17 +36,7 @@ export const FirstSyncScreen = () => {
                         Stay connected until this finishes.
                     </Text>
                 </View>
-                {failure && (
-                    <>
-                        <Notice tone="error" {...SYNC_FAILURE_TEXTS[failure]} />
-                        <Row>
-                            <Button label="Sign out" variant="outline" onPress={signOut} />
-                            <Fill>
-                                <Button label="Retry" icon="refresh" onPress={sync.syncNow} />
-                            </Fill>
-                        </Row>
-                    </>
-                )}
+                {failure && <Notice tone="error" {...SYNC_FAILURE_TEXTS[failure]} />}
                 <EntityProgress label="Customers" progress={progress.customers} />
                 <EntityProgress label="Products" progress={progress.products} />
                 <EntityProgress label="Prices" progress={progress.price_items} />

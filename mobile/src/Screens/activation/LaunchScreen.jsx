@@ -6,6 +6,6 @@ import { BrandMark } from "./BrandMark.jsx";
 export const LaunchScreen = () => (
     <BrandScreen>
         <BrandMark />
-        <ActivityIndicator aria-label="Opening Sambang" color={colors.inverse} />
+        <ActivityIndicator color={colors.inverse} />
     </BrandScreen>
 );

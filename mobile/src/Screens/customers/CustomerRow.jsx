@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../Components/Badge.jsx";
@@ -8,18 +7,16 @@ import { Row } from "../../Components/Row.jsx";
 import { Text } from "../../Components/Text.jsx";
 import { spacing } from "../../Config/theme.js";
 import { describeLastVisit } from "./describeLastVisit.js";
+import { useOpenCustomer } from "./useOpenCustomer.js";
 
 const CustomerCard = ({ customer, ...visitState }) => {
-    const navigation = useNavigation();
+    const openCustomer = useOpenCustomer(customer);
     const { text, status } = describeLastVisit(visitState);
 
     return (
-        <Card
-            stripeTone={status?.tone}
-            onPress={() => navigation.navigate("CustomerDetail", { customerId: customer.id })}
-        >
+        <Card stripeTone={status?.tone} onPress={openCustomer}>
             <Row>
-                <Text variant="title" numberOfLines={2} style={styles.name}>
+                <Text variant="title" numberOfLines={3} style={styles.name}>
                     {customer.name}
                 </Text>
                 <Icon name="chevron-right" />

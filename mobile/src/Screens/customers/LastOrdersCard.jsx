@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatMoney } from "@sambang/domain/formats";
 import { OrderStatus } from "@sambang/domain/orderStatus";
 import { Fragment } from "react";
@@ -13,16 +12,14 @@ import { Touchable } from "../../Components/Touchable.jsx";
 import { sizes, spacing } from "../../Config/theme.js";
 import { formatShortDate } from "../../Formats/dates.js";
 import { useAccount, useRecords } from "../../Hooks/useAccount.js";
+import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useRecordsWhileFocused } from "../../Hooks/useRecordsWhileFocused.js";
 import { listLastOrderHeaders } from "../../Stores/orderSelectors.js";
 
 const LastOrderRow = ({ order, today }) => {
-    const navigation = useNavigation();
-    const openOrder = () =>
-        navigation.navigate("OrderSummary", { orderId: order.id, customerId: order.customer_id });
-
+    const openOrder = useOpenOrder();
     return (
-        <Touchable onPress={openOrder} style={styles.row}>
+        <Touchable onPress={() => openOrder(order)} style={styles.row}>
             <Row canWrap>
                 <Text weight="medium" style={styles.date}>
                     {formatShortDate(order.ordered_at, today)}

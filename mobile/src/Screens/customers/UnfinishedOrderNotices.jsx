@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatCount, formatMoney } from "@sambang/domain/formats";
 import { canEditOrder, OrderStatus } from "@sambang/domain/orderStatus";
 import { Notice } from "../../Components/Notice.jsx";
 import { useAccount } from "../../Hooks/useAccount.js";
+import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useRecordsWhileFocused } from "../../Hooks/useRecordsWhileFocused.js";
 
 const NOTICE_PROPS = {
@@ -12,7 +12,7 @@ const NOTICE_PROPS = {
 
 /** Leads to each draft and rejected order of `customer`. */
 export const UnfinishedOrderNotices = ({ customer }) => {
-    const navigation = useNavigation();
+    const openOrder = useOpenOrder();
     const orders = useRecordsWhileFocused(useAccount().orderStore);
 
     return [...orders.values()]
@@ -22,12 +22,7 @@ export const UnfinishedOrderNotices = ({ customer }) => {
                 key={order.id}
                 {...NOTICE_PROPS[order.status]}
                 message={`${formatCount(order.lines.length, "item")} · ${formatMoney(order.grand_total)}`}
-                onPress={() =>
-                    navigation.navigate("OrderSummary", {
-                        orderId: order.id,
-                        customerId: customer.id,
-                    })
-                }
+                onPress={() => openOrder(order)}
             />
         ));
 };

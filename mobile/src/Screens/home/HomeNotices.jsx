@@ -5,12 +5,14 @@ import { useStore } from "zustand";
 import { Notice } from "../../Components/Notice.jsx";
 import { SYNC_FAILURE_TEXTS } from "../../Formats/failures.js";
 import { useAccount, useSyncStatus } from "../../Hooks/useAccount.js";
+import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useRecordsWhileFocused } from "../../Hooks/useRecordsWhileFocused.js";
 import { SyncFailure } from "../../Stores/syncStatusStore.js";
 
 /** Everything that needs the salesperson's attention. */
 export const HomeNotices = () => {
     const navigation = useNavigation();
+    const openOrder = useOpenOrder();
     const { orderStore } = useAccount();
     const orders = [...useRecordsWhileFocused(orderStore).values()];
     const rejectedOrders = orders.filter(order => order.status === OrderStatus.REJECTED);
@@ -22,10 +24,7 @@ export const HomeNotices = () => {
         if (otherOrders.length > 0) {
             navigation.navigate("Orders", { status: firstOrder.status });
         } else {
-            navigation.navigate("OrderSummary", {
-                orderId: firstOrder.id,
-                customerId: firstOrder.customer_id,
-            });
+            openOrder(firstOrder);
         }
     };
 

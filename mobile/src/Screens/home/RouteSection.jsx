@@ -11,17 +11,15 @@ import { Touchable } from "../../Components/Touchable.jsx";
 import { sizes, spacing } from "../../Config/theme.js";
 import { searchCustomers } from "../../Stores/searchIndex.js";
 import { groupRouteCustomers } from "../customers/routeSelectors.js";
+import { useOpenCustomer } from "../customers/useOpenCustomer.js";
 import { useVisitContext } from "../customers/useVisitContext.js";
 
-const NEXT_CUSTOMER_COUNT = 3;
+const NEXT_CUSTOMER_COUNT = 2;
 
 const NextCustomer = ({ customer, isFirst }) => {
-    const navigation = useNavigation();
+    const openCustomer = useOpenCustomer(customer);
     return (
-        <Touchable
-            onPress={() => navigation.navigate("CustomerDetail", { customerId: customer.id })}
-            style={styles.touchTarget}
-        >
+        <Touchable onPress={openCustomer} style={styles.touchTarget}>
             <ListItem
                 icon="storefront-outline"
                 tone={isFirst ? "info" : "neutral"}

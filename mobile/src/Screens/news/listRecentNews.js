@@ -1,7 +1,6 @@
+import { NEWS_VISIBLE_DAYS } from "@sambang/domain/news";
 import dayjs from "dayjs";
 import { formatDateKey } from "../../Formats/dates.js";
-
-const NEWS_VISIBLE_DAYS = 30;
 
 const getSortKey = item => `${item.publish_date} ${item.updated_at}`;
 
