@@ -13,6 +13,8 @@ import { SectionTitle } from "../../Components/SectionTitle.jsx";
 import { Text } from "../../Components/Text.jsx";
 import { spacing } from "../../Config/theme.js";
 import { useAccount, useRecords } from "../../Hooks/useAccount.js";
+import { OrderWithoutVisitButton } from "../orders/OrderWithoutVisitButton.jsx";
+import { StartVisitButton } from "../visits/StartVisitButton.jsx";
 import { ContactCard } from "./ContactCard.jsx";
 import { describeLastVisit, getVisitState } from "./describeLastVisit.js";
 import { LastOrdersCard } from "./LastOrdersCard.jsx";
@@ -60,6 +62,12 @@ export const CustomerDetailScreen = ({ route }) => {
             maxTitleLines={3}
             subtitle={formatSubtitle(customer)}
             hasBackButton
+            footer={
+                <Row align="stretch">
+                    <OrderWithoutVisitButton customer={customer} style={styles.action} />
+                    <StartVisitButton customer={customer} style={styles.action} />
+                </Row>
+            }
         >
             <ScrollContent>
                 <UnfinishedOrderNotices customer={customer} />
@@ -89,5 +97,6 @@ export const CustomerDetailScreen = ({ route }) => {
 const styles = StyleSheet.create({
     divider: { marginVertical: spacing.sm },
     wrappingRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+    action: { flex: 1 },
     term: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "@sambang/domain/formats";
 import { OrderStatus } from "@sambang/domain/orderStatus";
-import { useStore } from "zustand";
 import { Notice } from "../../Components/Notice.jsx";
 import { SYNC_FAILURE_TEXTS } from "../../Formats/failures.js";
 import { useAccount, useSyncStatus } from "../../Hooks/useAccount.js";
 import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useRecordsWhileFocused } from "../../Hooks/useRecordsWhileFocused.js";
 import { SyncFailure } from "../../Stores/syncStatusStore.js";
+import { UnreadableOrdersNotice } from "../orders/UnreadableOrdersNotice.jsx";
 
 /** Everything that needs the salesperson's attention. */
 export const HomeNotices = () => {
@@ -17,7 +17,6 @@ export const HomeNotices = () => {
     const orders = [...useRecordsWhileFocused(orderStore).values()];
     const rejectedOrders = orders.filter(order => order.status === OrderStatus.REJECTED);
     const drafts = orders.filter(order => order.status === OrderStatus.DRAFT);
-    const unreadableCount = useStore(orderStore, state => state.unreadableCount);
     const isStorageFull = useSyncStatus(status => status.failure === SyncFailure.STORAGE);
 
     const openOrders = ([firstOrder, ...otherOrders]) => {
@@ -38,13 +37,7 @@ export const HomeNotices = () => {
                     onPress={() => openOrders(rejectedOrders)}
                 />
             )}
-            {unreadableCount > 0 && (
-                <Notice
-                    tone="error"
-                    title={`${formatCount(unreadableCount, "order")} cannot be read on this phone`}
-                    message="Ask your office which orders arrived."
-                />
-            )}
+            <UnreadableOrdersNotice />
             {isStorageFull && (
                 <Notice tone="warning" {...SYNC_FAILURE_TEXTS[SyncFailure.STORAGE]} />
             )}

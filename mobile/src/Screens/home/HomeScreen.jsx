@@ -7,6 +7,7 @@ import { formatDayAndTime } from "../../Formats/dates.js";
 import { useAccount, useRecords, useSyncStatus } from "../../Hooks/useAccount.js";
 import { useToday } from "../../Hooks/useToday.js";
 import { NoCustomersState } from "../customers/NoCustomersState.jsx";
+import { OvernightVisitPrompt } from "../visits/OvernightVisitPrompt.jsx";
 import { DaySummaryCard } from "./DaySummaryCard.jsx";
 import { Greeting } from "./Greeting.jsx";
 import { HomeHeader } from "./HomeHeader.jsx";
@@ -39,6 +40,7 @@ export const HomeScreen = () => {
                     Last sync: {formatDayAndTime(lastSyncAt, today)}
                 </Text>
             </ScrollContent>
+            <OvernightVisitPrompt />
         </Screen>
     );
 };
