@@ -5,7 +5,7 @@ import { buildProductFilters, PRODUCT_SORT_EXPRESSIONS } from "../products/produ
 
 export const PRICE_ITEM_SORT_EXPRESSIONS = {
     ...PRODUCT_SORT_EXPRESSIONS,
-    unit_price: sql`unit_price`,
+    unit_price: sql`coalesce(unit_price, -1)`,
 };
 
 /** Lists products with their `unit_price` in one price list, which is null where there is none. */
