@@ -5,6 +5,7 @@ import { Outlet } from "react-router";
 import { Brand } from "../Components/Brand.jsx";
 import { Icon } from "../Components/Icon.jsx";
 import { useSession } from "../Hooks/useSession.js";
+import { SetupReminder } from "../Screens/setup/SetupReminder.jsx";
 import { Sidebar } from "./Sidebar.jsx";
 import classes from "./SidebarLayout.module.css";
 
@@ -38,6 +39,7 @@ export const SidebarLayout = () => {
                 </Drawer.Content>
             </Drawer.Root>
             <main id="content" className={classes.content}>
+                <SetupReminder />
                 <Outlet />
             </main>
         </>

@@ -8,6 +8,7 @@ import { showToast } from "../toasts.jsx";
  * A formik form. `buildInput(values)` converts the typed values to the request body, which must
  * match the joi `schema`. `onSubmit(input, values)` sends it, and `onSaved(result, formikHelpers)`
  * follows a success. An error appears at the field of the same name, or else in FormError.
+ * Without `schema`, all errors come from `onSubmit`.
  */
 export const ValidatedForm = ({
     schema,
@@ -21,7 +22,10 @@ export const ValidatedForm = ({
     children,
 }) => {
     const formRef = useRef(null);
-    const validateValues = values => validateInput(schema, buildInput(values));
+    const validateValues = values => {
+        const input = buildInput(values);
+        return schema ? validateInput(schema, input) : { value: input };
+    };
     const mutation = useMutation({
         mutationFn: values => onSubmit(validateValues(values).value, values),
     });

@@ -55,9 +55,16 @@
 }
 
 .footer {
-    margin-bottom: -0.5rem;
-    padding-top: var(--mantine-spacing-xs);
+    margin-bottom: calc(-1 * var(--mantine-spacing-md));
+    padding-block: var(--mantine-spacing-xs);
+    background-color: var(--mantine-color-white);
     border-top: 1px solid var(--mantine-color-gray-1);
+
+    @media screen and (width >= 48em) {
+        position: sticky;
+        bottom: 0;
+        z-index: 1;
+    }
 
     & button:disabled {
         background: none;

@@ -1,6 +1,7 @@
 import { Anchor, Stack } from "@mantine/core";
 import { MIN_PASSWORD_LENGTH } from "@sambang/domain/limits";
-import { DEFAULT_TIME_ZONE, registrationSchema } from "@sambang/domain/schemas/account";
+import { DEFAULT_TIME_ZONE } from "@sambang/domain/timeZones";
+import { parseInput } from "@sambang/domain/validation";
 import { Link } from "react-router";
 import { registerDistributor } from "../../Api/session.js";
 import { FormError } from "../../Components/forms/FormError.jsx";
@@ -19,6 +20,13 @@ const INITIAL_VALUES = {
     password: "",
 };
 
+// An invalid request would count against the registration rate limit, so it is not sent. The schema
+// is imported on submit to keep joi out of the first load.
+const submitRegistration = async values => {
+    const { registrationSchema } = await import("@sambang/domain/schemas/account");
+    return registerDistributor(parseInput(registrationSchema, values));
+};
+
 export const RegisterPage = () => (
     <AuthLayout
         title="Register your company"
@@ -32,11 +40,7 @@ export const RegisterPage = () => (
             </>
         }
     >
-        <ValidatedForm
-            schema={registrationSchema}
-            initialValues={INITIAL_VALUES}
-            onSubmit={registerDistributor}
-        >
+        <ValidatedForm initialValues={INITIAL_VALUES} onSubmit={submitRegistration}>
             <Stack gap="sm">
                 <TextField
                     name="distributor_name"

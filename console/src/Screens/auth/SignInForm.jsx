@@ -1,5 +1,4 @@
 import { Stack } from "@mantine/core";
-import { signInSchema } from "@sambang/domain/schemas/account";
 import { signIn } from "../../Api/session.js";
 import { FormError } from "../../Components/forms/FormError.jsx";
 import { PasswordField } from "../../Components/forms/PasswordField.jsx";
@@ -7,13 +6,12 @@ import { SubmitButton } from "../../Components/forms/SubmitButton.jsx";
 import { TextField } from "../../Components/forms/TextField.jsx";
 import { ValidatedForm } from "../../Components/forms/ValidatedForm.jsx";
 
-/** With `fixedEmail`, only that account can sign in. */
+/**
+ * With `fixedEmail`, only that account can sign in. The server validates the fields, which keeps
+ * joi out of the first load.
+ */
 export const SignInForm = ({ fixedEmail }) => (
-    <ValidatedForm
-        schema={signInSchema}
-        initialValues={{ email: fixedEmail ?? "", password: "" }}
-        onSubmit={signIn}
-    >
+    <ValidatedForm initialValues={{ email: fixedEmail ?? "", password: "" }} onSubmit={signIn}>
         <Stack gap="sm">
             <TextField
                 name="email"

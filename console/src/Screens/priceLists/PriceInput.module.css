@@ -5,8 +5,6 @@
 }
 
 .input {
-    /* Keeps the focused cell clear of the top bar and the save bar. */
-    scroll-margin-block: 5rem 9rem;
     text-align: right;
 
     [data-changed] & {
