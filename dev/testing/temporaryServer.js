@@ -10,7 +10,7 @@ export const runWithTemporaryServer = async work => {
     const signalHandlers = closeWithGrace({ delay: false }, () => temporaryDatabase.drop());
     const server = await startServer(readSettings(buildServerEnvironment(temporaryDatabase.url)));
     try {
-        return await work(server);
+        return await work({ ...server, databaseUrl: temporaryDatabase.url });
     } finally {
         await server.stop();
         signalHandlers.uninstall();
