@@ -11,6 +11,7 @@ export const DateField = props => (
         component={DatePickerInput}
         valueFormat="D MMM YYYY"
         size="md"
+        popoverProps={{ shadow: "md" }}
         ariaLabels={CALENDAR_LABELS}
         weekendDays={[]}
         hideOutsideDates

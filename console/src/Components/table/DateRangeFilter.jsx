@@ -1,36 +1,19 @@
-import "@mantine/dates/styles.layer.css";
-import { Button, Flex, InputBase, Popover, SimpleGrid, Text } from "@mantine/core";
-import { DatePicker } from "@mantine/dates";
+import { Box, Button, Flex, InputBase, Popover, SimpleGrid } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { mdiCalendarMonthOutline } from "@mdi/js";
-import dayjs from "dayjs";
-import { useState } from "react";
 import { useDates } from "../../Hooks/useDates.js";
-import { CALENDAR_LABELS } from "../calendarLabels.js";
+import { createLazyComponent } from "../createLazyComponent.jsx";
 import { Icon } from "../Icon.jsx";
 import { buildDatePresets, formatDateRange } from "./dateRanges.js";
 
-const readCalendarDate = date => (dayjs(date).isValid() ? date : null);
+const RangeCalendar = createLazyComponent(() => import("./RangeCalendar.jsx"), "RangeCalendar");
 
 const RangePicker = ({ from, to, onChange, onClose }) => {
     const today = useDates().getToday();
-    const [firstDate, setFirstDate] = useState(null);
-    const selectedDates = [from, to].map(readCalendarDate);
-    const closedRange = selectedDates.every(Boolean) ? selectedDates : [null, null];
 
     const selectRange = range => {
         onChange({ from: range.from, to: range.to });
         onClose();
-    };
-
-    // The first click already filters by that day, and a second click extends the range.
-    const selectDates = ([startDate, endDate]) => {
-        if (endDate) {
-            selectRange({ from: startDate, to: endDate });
-        } else {
-            setFirstDate(startDate);
-            onChange({ from: startDate, to: startDate });
-        }
     };
 
     return (
@@ -48,22 +31,15 @@ const RangePicker = ({ from, to, onChange, onClose }) => {
                     </Button>
                 ))}
             </SimpleGrid>
-            <div>
-                <DatePicker
-                    type="range"
-                    allowSingleDateInRange
-                    ariaLabels={CALENDAR_LABELS}
-                    weekendDays={[]}
-                    hideOutsideDates
-                    maxDate={today}
-                    defaultDate={selectedDates[1] ?? today}
-                    value={firstDate ? [firstDate, null] : closedRange}
-                    onChange={selectDates}
+            <Box miw={260} mih={280}>
+                <RangeCalendar
+                    from={from}
+                    to={to}
+                    today={today}
+                    onChange={onChange}
+                    onComplete={selectRange}
                 />
-                <Text size="xs" c="dimmed" ta="center" mt={4}>
-                    {firstDate ? "Pick another day to make a range" : "Pick a day"}
-                </Text>
-            </div>
+            </Box>
         </Flex>
     );
 };

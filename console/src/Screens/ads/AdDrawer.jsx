@@ -4,6 +4,7 @@ import {
     MAX_AD_TEXT_LENGTH,
     MAX_AD_TITLE_LENGTH,
 } from "@sambang/domain/schemas/ad";
+import { useQueryClient } from "@tanstack/react-query";
 import dayjs from "dayjs";
 import { useRef } from "react";
 import { api } from "../../Api/client.js";
@@ -46,13 +47,19 @@ const saveImage = async (ad, image) => {
 };
 
 export const AdDrawer = ({ ad = {}, onClose }) => {
+    const queryClient = useQueryClient();
     const { getToday } = useDates();
     // When the image upload fails after the ad was created, the next save must not create another.
     const savedAdRef = useRef(ad);
 
     const saveAd = async (input, { image }) => {
         savedAdRef.current = await saveRecord("/ads", savedAdRef.current, input);
-        await saveImage(savedAdRef.current, image);
+        try {
+            await saveImage(savedAdRef.current, image);
+        } catch (cause) {
+            await queryClient.invalidateQueries();
+            throw new Error(`The ad was saved, but its image was not. ${cause.message}`, { cause });
+        }
     };
 
     return (

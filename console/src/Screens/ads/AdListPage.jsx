@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useListQuery } from "../../Api/queries.js";
 import { AddButton } from "../../Components/AddButton.jsx";
 import { Card } from "../../Components/Card.jsx";
+import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
 import { Icon } from "../../Components/Icon.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
@@ -17,7 +18,8 @@ import { RowButton } from "../../Components/table/RowButton.jsx";
 import { SearchInput } from "../../Components/table/SearchInput.jsx";
 import { useDates } from "../../Hooks/useDates.js";
 import { useUrlState } from "../../Hooks/useUrlState.js";
-import { AdDrawer } from "./AdDrawer.jsx";
+
+const AdDrawer = createLazyComponent(() => import("./AdDrawer.jsx"), "AdDrawer");
 
 const AdSummary = ({ ad, onOpen }) => (
     <Group gap="sm" wrap="nowrap">

@@ -3,9 +3,14 @@ import { useDisclosure } from "@mantine/hooks";
 import { mdiDownload } from "@mdi/js";
 import { formatCount } from "@sambang/domain/formats";
 import { useApiQuery } from "../../Api/queries.js";
+import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 import { Icon } from "../../Components/Icon.jsx";
 import { AUTO_REFRESH } from "../orders/orderRefresh.js";
-import { ExportNewOrdersDialog } from "./ExportNewOrdersDialog.jsx";
+
+const ExportNewOrdersDialog = createLazyComponent(
+    () => import("./ExportNewOrdersDialog.jsx"),
+    "ExportNewOrdersDialog",
+);
 
 const formatLabel = orderCount => {
     if (orderCount === undefined) {

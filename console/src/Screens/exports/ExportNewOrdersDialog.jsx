@@ -84,7 +84,7 @@ export const ExportNewOrdersDialog = ({ query, onClose }) => {
                 )}
             </QueryContent>
             {mutation.isError && createdBatch && (
-                <Notice tone="error" title="The file did not download">
+                <Notice tone="error" title="The export did not finish">
                     {mutation.error.message} The export is kept under Past exports.
                 </Notice>
             )}

@@ -7,6 +7,7 @@ import { useState } from "react";
 import { useListQuery } from "../../Api/queries.js";
 import { AddButton } from "../../Components/AddButton.jsx";
 import { Card } from "../../Components/Card.jsx";
+import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { PublicationBadge, WITHDRAWAL_WORDING } from "../../Components/PublicationBadge.jsx";
@@ -17,7 +18,8 @@ import { RowButton } from "../../Components/table/RowButton.jsx";
 import { SearchInput } from "../../Components/table/SearchInput.jsx";
 import { ISO_DATE_FORMAT, useDates } from "../../Hooks/useDates.js";
 import { useUrlState } from "../../Hooks/useUrlState.js";
-import { NewsDrawer } from "./NewsDrawer.jsx";
+
+const NewsDrawer = createLazyComponent(() => import("./NewsDrawer.jsx"), "NewsDrawer");
 
 const getLastVisibleDate = news =>
     dayjs(news.publish_date).add(NEWS_VISIBLE_DAYS, "day").format(ISO_DATE_FORMAT);

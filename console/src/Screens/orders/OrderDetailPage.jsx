@@ -5,6 +5,7 @@ import { formatCount } from "@sambang/domain/formats";
 import { useLocation, useParams } from "react-router";
 import { useApiQuery } from "../../Api/queries.js";
 import { Card } from "../../Components/Card.jsx";
+import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 import { Icon } from "../../Components/Icon.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { QueryContent } from "../../Components/QueryContent.jsx";
@@ -18,7 +19,11 @@ import { AUTO_REFRESH } from "./orderRefresh.js";
 import { getOrderStatus, isCountedOrder } from "./orderStatuses.js";
 import { OrderTotals } from "./OrderTotals.jsx";
 import { PrintLink } from "./PrintLink.jsx";
-import { VoidOrderDialog } from "./VoidOrderDialog.jsx";
+
+const VoidOrderDialog = createLazyComponent(
+    () => import("./VoidOrderDialog.jsx"),
+    "VoidOrderDialog",
+);
 
 const OrderHeader = ({ order, parent }) => {
     const { state } = useLocation();

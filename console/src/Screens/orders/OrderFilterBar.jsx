@@ -61,6 +61,7 @@ export const OrderFilterBar = ({ urlState, dateRange, statusCounts }) => {
     return (
         <FilterBar>
             <SearchInput urlState={urlState} placeholder="Order number or customer" />
+            <ExtraFilterMenu onChange={setValues} />
             <DateRangeFilter {...dateRange} />
             <SalespersonSelect
                 aria-label="Filter by salesperson"
@@ -68,7 +69,6 @@ export const OrderFilterBar = ({ urlState, dateRange, statusCounts }) => {
                 value={values.salesperson_id}
                 onChange={salesperson_id => setValues({ salesperson_id })}
             />
-            <ExtraFilterMenu onChange={setValues} />
             <FilterChips
                 label="Status"
                 options={statusOptions}
@@ -76,7 +76,7 @@ export const OrderFilterBar = ({ urlState, dateRange, statusCounts }) => {
                 onChange={status => setValues({ status })}
             />
             {extraFilters.length > 0 && (
-                <Group gap="xs" w="100%">
+                <Group gap="xs">
                     {extraFilters.map(({ key, label }) => (
                         <RemovableFilter
                             key={key}

@@ -1,12 +1,14 @@
 import { Button } from "@mantine/core";
 import { mdiClipboardTextOutline } from "@mdi/js";
 import { useLocation, useNavigate, Link } from "react-router";
+import { downloadFile } from "../../Api/downloadFile.js";
 import { useListQuery } from "../../Api/queries.js";
 import { Card } from "../../Components/Card.jsx";
-import { DownloadMenu } from "../../Components/DownloadMenu.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
+import { FileFormatMenu } from "../../Components/FileFormatMenu.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { DataTable } from "../../Components/table/DataTable.jsx";
+import { showToast } from "../../Components/toasts.jsx";
 import { useDates } from "../../Hooks/useDates.js";
 import { ExportNewOrdersButton } from "../exports/ExportNewOrdersButton.jsx";
 import { MissedDownloadNotice } from "../exports/MissedDownloadNotice.jsx";
@@ -30,6 +32,11 @@ export const OrderListPage = () => {
     const hasDateFilter = Boolean(filters.from || filters.to);
     const showAllDates = () => dateRange.onChange({ from: "", to: "" });
 
+    const downloadList = async formatParams => {
+        await downloadFile("/orders/export", { ...filters, ...formatParams });
+        showToast("List downloaded. This does not mark its orders as exported.");
+    };
+
     return (
         <>
             <PageHeader title="Orders">
@@ -37,10 +44,9 @@ export const OrderListPage = () => {
                     Past exports
                 </Button>
                 <PrintLink search={search} />
-                <DownloadMenu
+                <FileFormatMenu
                     label="Export this list"
-                    path="/orders/export"
-                    params={filters}
+                    onSelect={downloadList}
                     disabled={!hasExportableOrders}
                 />
                 <ExportNewOrdersButton />

@@ -17,7 +17,7 @@ export const OrderListSheet = ({ list, filters }) => {
         filters.search && `Search “${filters.search}”`,
     ];
     return (
-        <PrintSheet title="Orders" caption={filterLabels.filter(Boolean).join(" · ")} isLandscape>
+        <PrintSheet title="Orders" caption={filterLabels.filter(Boolean).join(" · ")}>
             <RowTable
                 label="Orders"
                 columns={buildOrderColumns({ filters, dates })}

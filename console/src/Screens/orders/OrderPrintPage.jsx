@@ -54,6 +54,7 @@ const OrderListPrint = () => {
     return (
         <PrintLayout
             title="Orders"
+            isLandscape={layout === "list"}
             backPath={`/orders${search}`}
             canPrint={query.data?.rows.length > 0}
             options={

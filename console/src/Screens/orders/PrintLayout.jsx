@@ -6,8 +6,22 @@ import { usePageTitle } from "../../Hooks/usePageTitle.js";
 import { useSession } from "../../Hooks/useSession.js";
 import classes from "./PrintLayout.module.css";
 
+// No selector can scope an @page rule, and a named page makes Chromium add a blank last sheet.
+const buildPageRule = orientation => `@page {
+    size: ${orientation};
+    margin: 14mm;
+    @bottom-right { content: counter(page) " of " counter(pages); font: 8pt Poppins; }
+}`;
+
 /** A toolbar that is not printed, above the PrintSheets in `children`. */
-export const PrintLayout = ({ title, backPath, canPrint, options, children }) => {
+export const PrintLayout = ({
+    title,
+    backPath,
+    canPrint,
+    isLandscape = false,
+    options,
+    children,
+}) => {
     const { state } = useLocation();
     usePageTitle(title);
     return (
@@ -34,14 +48,17 @@ export const PrintLayout = ({ title, backPath, canPrint, options, children }) =>
                     Print
                 </Button>
             </Group>
-            <main className={classes.sheets}>{children}</main>
+            <style>{buildPageRule(isLandscape ? "landscape" : "portrait")}</style>
+            <main className={classes.sheets} data-landscape={isLandscape}>
+                {children}
+            </main>
         </>
     );
 };
 
 /** Starts a new page, headed by the company's name. */
-export const PrintSheet = ({ title, caption, isLandscape = false, children }) => (
-    <article className={classes.sheet} data-landscape={isLandscape}>
+export const PrintSheet = ({ title, caption, children }) => (
+    <article className={classes.sheet}>
         <Group justify="space-between" align="flex-start" gap="xs" className={classes.heading}>
             <div>
                 <Title order={2} fz="xl">

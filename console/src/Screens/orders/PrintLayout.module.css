@@ -1,13 +1,3 @@
-@page portraitSheet {
-    size: portrait;
-    margin: 14mm;
-}
-
-@page landscapeSheet {
-    size: landscape;
-    margin: 14mm;
-}
-
 .toolbar {
     position: sticky;
     top: 0;
@@ -18,7 +8,7 @@
 }
 
 .sheet {
-    overflow-wrap: anywhere;
+    overflow-wrap: break-word;
 
     & > * + * {
         margin-top: var(--mantine-spacing-md);
@@ -44,7 +34,7 @@
         background-color: var(--mantine-color-white);
         box-shadow: var(--mantine-shadow-xs);
 
-        &[data-landscape="true"] {
+        [data-landscape="true"] > & {
             max-width: 297mm;
         }
     }
@@ -62,11 +52,6 @@
         --mantine-color-anchor: var(--mantine-color-text);
         --mantine-font-size-xs: 8pt;
         --mantine-font-size-sm: 9pt;
-        page: portraitSheet;
-
-        &[data-landscape="true"] {
-            page: landscapeSheet;
-        }
 
         & + & {
             break-before: page;

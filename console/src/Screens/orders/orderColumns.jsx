@@ -1,4 +1,4 @@
-import { Anchor, Flex, Text } from "@mantine/core";
+import { Anchor, Box, Flex, Text } from "@mantine/core";
 import { formatMoney, formatNumber } from "@sambang/domain/formats";
 import { Link } from "react-router";
 import { NameWithCode } from "../../Components/NameWithCode.jsx";
@@ -11,7 +11,7 @@ const CUSTOMER_COLUMN = {
     isPrimary: true,
     render: order => (
         <Flex wrap="wrap" align="center" columnGap={6} rowGap={2} fw={500}>
-            {order.customer_name}
+            <Box maw="100%">{order.customer_name}</Box>
             {order.flags.map(flag => (
                 <FlagBadge key={flag} flag={flag} />
             ))}
