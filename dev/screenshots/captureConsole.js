@@ -1,5 +1,5 @@
 import path from "node:path";
-import { chromium, expect } from "@playwright/test";
+import { chromium } from "@playwright/test";
 import { OperatorError, runCommand } from "@sambang/server/commands/runCommand";
 import { readSettings } from "@sambang/server/settings";
 import { startServer } from "@sambang/server/startServer";
@@ -86,7 +86,7 @@ const captureScene = async (browser, scene, viewport, filePath) => {
         await page.route(isDataRequest, route => route.abort());
     }
     await page.goto(scene.url, { waitUntil: "networkidle" });
-    await expect(page.getByRole("status", { name: "Loading" })).toHaveCount(0);
+    await page.getByRole("status", { name: "Loading" }).first().waitFor({ state: "detached" });
     await page.screenshot({ path: filePath, animations: "disabled" });
     await page.close();
 };

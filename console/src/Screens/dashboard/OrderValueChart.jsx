@@ -35,7 +35,8 @@ export const OrderValueChart = ({ dailyTotals, unit, height }) => {
     const today = dailyTotals.at(-1).date;
     const formatBarLabel = amount => {
         const unitCount = amount / unit.size;
-        return amount === 0 ? "" : formatNumber(Number(unitCount.toFixed(unitCount < 10 ? 1 : 0)));
+        const roundedCount = Number(unitCount.toFixed(unitCount < 10 ? 1 : 0));
+        return roundedCount === 0 ? "" : formatNumber(roundedCount);
     };
     return (
         <BarChart

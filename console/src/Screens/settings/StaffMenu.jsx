@@ -10,7 +10,7 @@ import { NewPasswordField } from "./NewPasswordField.jsx";
 
 const PasswordResetDrawer = ({ account, onClose }) => (
     <FormDrawer
-        title={`Reset the password of ${account.email}`}
+        title="Reset staff password"
         submitLabel="Reset password"
         schema={staffPasswordSchema}
         initialValues={{ password: "" }}
@@ -19,20 +19,22 @@ const PasswordResetDrawer = ({ account, onClose }) => (
         onClose={onClose}
     >
         <NewPasswordField name="password" label="New password" data-autofocus />
-        <Notice>They are signed out everywhere. Tell them the new password yourself.</Notice>
+        <Notice style={{ overflowWrap: "anywhere" }}>
+            {account.email} is signed out everywhere. Tell them the new password yourself.
+        </Notice>
     </FormDrawer>
 );
 
 const RemovalDialog = ({ account, onClose }) => (
     <ConfirmDialog
-        title={`Remove ${account.email}?`}
+        title="Remove this staff account?"
         confirmLabel="Remove"
         successMessage="Staff account removed"
         onConfirm={() => api.delete(`/staff/${account.id}`)}
         onClose={onClose}
     >
-        They are signed out at once and can no longer sign in. Everything they entered or exported
-        stays.
+        {account.email} is signed out at once and can no longer sign in. Everything they entered or
+        exported stays.
     </ConfirmDialog>
 );
 

@@ -34,7 +34,7 @@ export const SETUP_STEPS = [
         key: "has_phone",
         title: "Activate the first phone",
         description:
-            "Give a salesperson your distributor code, their own code and their PIN to enter in the Sambang app. Your dashboard opens here as soon as they do.",
-        link: { label: "Set a PIN", to: "/salespeople" },
+            "Give a salesperson your distributor code, their own code and their PIN to enter in the Sambang app. Your dashboard opens here as soon as they do. If the PIN is lost, set a new one.",
+        link: { label: "Open salespeople", to: "/salespeople" },
     },
 ];
