@@ -3,10 +3,11 @@ import { readSettings } from "@sambang/server/settings";
 import { startServer } from "@sambang/server/startServer";
 import closeWithGrace from "close-with-grace";
 import { getDevelopmentDatabaseUrl } from "../databases.js";
+import { startPreview } from "../preview/startPreview.js";
+import { assertPortFree } from "./assertPortFree.js";
 import { formatStartMessage } from "./formatStartMessage.js";
 import { prepareDatabase } from "./prepareDatabase.js";
 import { startConsoleBuild } from "./startConsoleBuild.js";
-import { startPreviewOnNextPort } from "./startPreviewOnNextPort.js";
 import { stopWithParent } from "./stopWithParent.js";
 
 if (process.env.npm_lifecycle_event === "dev") {
@@ -15,9 +16,13 @@ if (process.env.npm_lifecycle_event === "dev") {
 
 await runCommand(async () => {
     const settings = readSettings({ ...process.env, DATABASE_URL: getDevelopmentDatabaseUrl() });
+    const previewPort = settings.port === 0 ? 0 : settings.port + 1;
+    await assertPortFree(settings.host, settings.port);
+    await assertPortFree(settings.host, previewPort);
+
     const [{ hasDemoData }] = await Promise.all([prepareDatabase(settings), startConsoleBuild()]);
     const server = await startServer(settings);
-    const preview = await startPreviewOnNextPort(server.url, settings.port);
+    const preview = await startPreview({ serverUrl: server.url, port: previewPort });
 
     closeWithGrace({ logger: false }, async ({ err }) => {
         if (err) {
