@@ -14,14 +14,6 @@ export const OFFICE_ACTIONS = {
         return company.adminClient.setPrice(priceList, product, unit_price);
     },
 
-    /** Like a long import: phones pull, and other changes start, before this one commits. */
-    commitPriceLate: (company, { index, unit_price }) =>
-        changePriceInTransaction(
-            company.database,
-            { ...company, ...selectPriceItem(company, index) },
-            { unit_price, beforeCommit: transaction => transaction.query("SELECT pg_sleep(0.2)") },
-        ),
-
     editProduct: ({ adminClient, products }, { index, active, tax_rate }) =>
         adminClient.updateProduct(selectItem(products, index), { active, tax_rate }),
 
@@ -40,4 +32,21 @@ export const OFFICE_ACTIONS = {
 
     expireTokens: ({ database, salespeople }, { index }) =>
         expireSessionTokens(database, selectItem(salespeople, index)),
+};
+
+/** Like a long import: a later change starts, and `syncPhones` runs, before this one commits. */
+export const commitPriceLate = async (company, { index, unit_price }, syncPhones) => {
+    let laterChange;
+    await changePriceInTransaction(
+        company.database,
+        { ...company, ...selectPriceItem(company, index) },
+        {
+            unit_price,
+            beforeCommit: () => {
+                laterChange = OFFICE_ACTIONS.setPrice(company, { index: index + 1, unit_price });
+                return syncPhones();
+            },
+        },
+    );
+    await laterChange;
 };

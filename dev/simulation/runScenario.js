@@ -5,7 +5,7 @@ import { InjectedFaultError } from "./appProcess.js";
 import { createFaultInjector } from "./faultInjector.js";
 import { createFaultyNetwork } from "./faultyNetwork.js";
 import { assertMasterDataMatches, assertOrdersMatch } from "./invariants.js";
-import { OFFICE_ACTIONS } from "./officeActions.js";
+import { commitPriceLate, OFFICE_ACTIONS } from "./officeActions.js";
 import { PHONE_ACTIONS } from "./phoneActions.js";
 import { selectItem } from "./scenarios.js";
 import { createSimulatedCompany, SALESPEOPLE_PER_PHONE } from "./simulatedCompany.js";
@@ -23,12 +23,20 @@ const runPhoneStep = async (phone, step) => {
     }
 };
 
+const syncPhones = async (phones, { index }) => {
+    for (const phone of phones) {
+        await runPhoneStep(phone, { action: "syncNow", index });
+    }
+};
+
 /** Office changes and background syncs overlap with the steps that follow them. */
 const runSteps = async (company, phones, steps) => {
     const officeErrors = [];
     const officeChanges = [];
     for (const step of steps) {
-        if (step.action in OFFICE_ACTIONS) {
+        if (step.action === "commitPriceLate") {
+            await commitPriceLate(company, step, () => syncPhones(phones, step));
+        } else if (step.action in OFFICE_ACTIONS) {
             const change = OFFICE_ACTIONS[step.action](company, step);
             officeChanges.push(change.catch(error => officeErrors.push(error)));
         } else {

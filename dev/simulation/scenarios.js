@@ -53,7 +53,7 @@ const step = fc.oneof(
     }),
     defineStep(1, "signOut"),
     defineStep(8, "setPrice", { unit_price: fc.option(unitPrice) }),
-    defineStep(3, "commitPriceLate", { unit_price: unitPrice }),
+    defineStep(1, "commitPriceLate", { unit_price: unitPrice }),
     defineStep(5, "editProduct", { active: fc.boolean(), tax_rate: fc.constantFrom(0, 0.11) }),
     defineStep(5, "moveCustomer", {
         salespersonIndex: fc.option(index),
