@@ -7,13 +7,17 @@ import { buildServerEnvironment } from "./serverEnvironment.js";
 /** Runs a script's `work(server)` on a temporary database, which is dropped after Ctrl+C too. */
 export const runWithTemporaryServer = async work => {
     const temporaryDatabase = await createTemporaryDatabase();
-    const signalHandlers = closeWithGrace({ delay: false }, () => temporaryDatabase.drop());
     const server = await startServer(readSettings(buildServerEnvironment(temporaryDatabase.url)));
+    let cleanupPromise;
+    const removeServer = () => {
+        cleanupPromise ??= server.stop().then(temporaryDatabase.drop);
+        return cleanupPromise;
+    };
+    const signalHandlers = closeWithGrace({ delay: false }, removeServer);
     try {
         return await work({ ...server, databaseUrl: temporaryDatabase.url });
     } finally {
-        await server.stop();
+        await removeServer();
         signalHandlers.uninstall();
-        await temporaryDatabase.drop();
     }
 };
