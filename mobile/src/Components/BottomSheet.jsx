@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { Animated, Modal, Pressable, StyleSheet, View } from "react-native";
+import { Animated, Keyboard, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, spacing } from "../Config/theme.js";
 import { useSheetSlide } from "../Hooks/useSheetSlide.js";
@@ -18,6 +18,10 @@ const OpenSheet = ({ title, subtitle, footer, onClose, children }) => {
     const { registerSheet } = useSnackbar();
 
     useEffect(() => registerSheet(), [registerSheet]);
+    // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    useEffect(() => {
+        Keyboard.dismiss();
+    }, []);
 
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
@@ -45,6 +49,7 @@ const OpenSheet = ({ title, subtitle, footer, onClose, children }) => {
                         <FormScrollView
                             alwaysBounceVertical={false}
 
+                            style={styles.scrollView}
                             contentContainerStyle={styles.content}
                         >
                             {Boolean(subtitle) && (
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.border,
     },
     body: { flexShrink: 1 },
+    scrollView: { flexGrow: 0 },
     content: {
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,

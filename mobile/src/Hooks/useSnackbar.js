@@ -2,25 +2,20 @@ import { createContext, use } from "react";
 import { createStore, useStore } from "zustand";
 
 export const createSnackbarStore = () =>
-    createStore(set => {
-        const addToSheetCount = increment =>
-            set(state => ({ openSheetCount: state.openSheetCount + increment }));
-
-        return {
-            snackbar: null,
-            openSheetCount: 0,
-            actions: {
-                /** `snackbar` is `{ message, isError?, actionLabel?, onAction? }`. */
-                showSnackbar: snackbar => set({ snackbar }),
-                hideSnackbar: () => set({ snackbar: null }),
-                /** Moves messages into a sheet, until the returned function is called. */
-                registerSheet: () => {
-                    addToSheetCount(1);
-                    return () => addToSheetCount(-1);
-                },
+    createStore(set => ({
+        snackbar: null,
+        openSheetCount: 0,
+        actions: {
+            /** `snackbar` is `{ message, isError?, actionLabel?, onAction? }`. */
+            showSnackbar: snackbar => set({ snackbar }),
+            hideSnackbar: () => set({ snackbar: null }),
+            /** Hides the current message. New ones show in the sheet until the result is called. */
+            registerSheet: () => {
+                set(state => ({ snackbar: null, openSheetCount: state.openSheetCount + 1 }));
+                return () => set(state => ({ openSheetCount: state.openSheetCount - 1 }));
             },
-        };
-    });
+        },
+    }));
 
 export const SnackbarContext = createContext(null);
 

@@ -3,6 +3,7 @@ import { validateInput } from "@sambang/domain/validation";
 import { useFormik } from "formik";
 import { useRef } from "react";
 import { Keyboard } from "react-native";
+import { useStore } from "zustand";
 import { BrandScreen } from "../../Components/BrandScreen.jsx";
 import { Button } from "../../Components/Button.jsx";
 import { Notice } from "../../Components/Notice.jsx";
@@ -26,8 +27,10 @@ const CODE_INPUT_PROPS = {
 };
 
 export const ActivationScreen = () => {
-    const { activatePhone } = useServices();
+    const { activatePhone, sessionStore } = useServices();
+    const signOutCode = useStore(sessionStore, state => state.signOutCode);
     const isKeyboardVisible = useIsKeyboardVisible();
+    const hasRoomForBrand = !isKeyboardVisible && !signOutCode;
     const salespersonCodeRef = useRef(null);
     const pinRef = useRef(null);
 
@@ -52,9 +55,9 @@ export const ActivationScreen = () => {
 
     return (
         <BrandScreen>
-            {!isKeyboardVisible && <BrandMark />}
+            {hasRoomForBrand && <BrandMark />}
             <BrandCard>
-                <SignOutNotices />
+                <SignOutNotices signOutCode={signOutCode} />
                 <TextField
                     label="Distributor code"
                     icon="domain"

@@ -1,7 +1,6 @@
 import { ERROR_CATALOGUE, ErrorCode } from "@sambang/domain/errors";
 import { formatCount } from "@sambang/domain/formats";
 import { useEffect, useState } from "react";
-import { useStore } from "zustand";
 import { Notice } from "../../Components/Notice.jsx";
 import { useServices } from "../../Hooks/useServices.js";
 
@@ -12,9 +11,8 @@ const NEXT_STEPS = {
 };
 
 /** Says why the server signed the phone out, and how many unsent orders the phone still holds. */
-export const SignOutNotices = () => {
+export const SignOutNotices = ({ signOutCode }) => {
     const { sessionStore } = useServices();
-    const signOutCode = useStore(sessionStore, state => state.signOutCode);
     const [unsentCount, setUnsentCount] = useState(0);
 
     useEffect(() => {
@@ -35,7 +33,7 @@ export const SignOutNotices = () => {
                 <Notice
                     icon="cloud-upload-outline"
                     title={`${formatCount(unsentCount, "unsent order")} on this phone`}
-                    message="Sending resumes when the same salesperson activates it."
+                    message="Activate as the same salesperson to resume sending."
                 />
             )}
         </>

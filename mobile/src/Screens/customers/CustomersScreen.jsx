@@ -1,3 +1,4 @@
+import { useNavigationState } from "@react-navigation/native";
 import { formatNumber } from "@sambang/domain/formats";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { Chip } from "../../Components/Chip.jsx";
@@ -19,6 +20,11 @@ export const CustomersScreen = ({ navigation, route }) => {
     const customers = useRecords(useAccount().customerStore);
     const visitContext = useVisitContext();
     const [searchText, setSearchText] = useState("");
+    // A search survives a look at a customer, but must not hide the route after a change of tab.
+    const isTabSelected = useNavigationState(tabs => tabs.routes[tabs.index].key === route.key);
+    if (!isTabSelected && searchText !== "") {
+        setSearchText("");
+    }
     // The field shows each keystroke before the list renders its result.
     const query = useDeferredValue(searchText.trim());
 
