@@ -1,17 +1,19 @@
 import { WRONG_PIN } from "@sambang/dev/logins";
 import { activatePhoneClient } from "@sambang/dev/testing/phoneClient";
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createFailingNetwork } from "./support/failingNetwork.js";
 import { fillField, tapButton } from "./support/gestures.js";
 import {
     createTestCompany,
     createTestPhone,
+    fillActivationForm,
     startActivatedPhone,
     submitActivation,
     waitForHome,
 } from "./support/testPhone.jsx";
 
-const openFreshInstall = async () => {
-    const phone = createTestPhone();
+const openFreshInstall = async overrides => {
+    const phone = createTestPhone(overrides);
     await phone.launchApp();
     await screen.findByRole("button", { name: "Activate" });
     return phone;
@@ -62,6 +64,22 @@ test("says No connection in airplane mode, and keeps what was typed", async () =
 
     expect(await screen.findByText("No connection")).toBeOnTheScreen();
     expect(screen.getByLabelText("Salesperson code")).toHaveDisplayValue("S01");
+});
+
+test("sends one request for a double tap on Activate", async () => {
+    const network = createFailingNetwork(jest.fn(() => false));
+    await openFreshInstall({ httpAdapter: network.httpAdapter });
+    await fillActivationForm(await createTestCompany());
+    const button = screen.getByRole("button", { name: "Activate" });
+
+    act(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+    await waitForHome();
+
+    const requestedUrls = network.shouldDrop.mock.calls.map(([config]) => config.url);
+    expect(requestedUrls.filter(url => url === "/auth/activate")).toHaveLength(1);
 });
 
 test("shows an error at each incomplete field", async () => {

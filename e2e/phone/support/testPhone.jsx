@@ -75,10 +75,14 @@ export const createTestPhone = overrides => {
 
 export const createTestCompany = registration => createCompany(SERVER_URL, registration);
 
-export const submitActivation = async ({ adminClient, salesperson }, pin = DEMO_PIN) => {
+export const fillActivationForm = async ({ adminClient, salesperson }, pin = DEMO_PIN) => {
     await fillField("Distributor code", adminClient.distributor.code);
     await fillField("Salesperson code", salesperson.code);
     await fillField("Activation PIN", pin);
+};
+
+export const submitActivation = async (company, pin) => {
+    await fillActivationForm(company, pin);
     await tapButton("Activate");
 };
 
