@@ -28,8 +28,8 @@ const NEWS_ITEMS = [
     },
     {
         dayOffset: 0,
-        title: "New cooking oil prices next week",
-        body: "Orders taken this week keep the current price. Tell your customers today.",
+        title: "New oil prices next week",
+        body: "Cooking oil ordered this week keeps the current price. Tell your customers today.",
     },
     {
         dayOffset: 3,

@@ -32,13 +32,10 @@ const postWithInactiveProduct = ({ phoneClient }, order) => {
 const postCancelled = ({ phoneClient }, order) =>
     phoneClient.postOrder(buildOrder({ ...order, status: OrderStatus.CANCELLED, revision: 2 }));
 
-const postAndCancel = async ({ phoneClient }, order) => {
-    const { id } = await phoneClient.postOrder(buildOrder(order));
-    await postCancelled({ phoneClient }, { ...order, id });
-};
-
+/** The phone cancels an order that has already synced, and the office voids it. */
 const postAndVoid = async ({ phoneClient, adminClient }, order) => {
     const storedOrder = await phoneClient.postOrder(buildOrder(order));
+    await postCancelled({ phoneClient }, { ...order, id: storedOrder.id });
     await adminClient.voidOrder(storedOrder, "The shop phoned to cancel before delivery.");
 };
 
@@ -49,7 +46,6 @@ const EXCEPTIONS = [
     { daysAgo: 1, salespersonCode: "S02", postOrder: postCancelled },
     { daysAgo: 1, salespersonCode: "S03", postOrder: postAndVoid },
     { daysAgo: 1, salespersonCode: "S05", postOrder: postWithHighDiscount },
-    { daysAgo: 2, salespersonCode: "S04", postOrder: postAndCancel },
     { daysAgo: 3, salespersonCode: "S05", postOrder: postWithInactiveProduct },
     { daysAgo: 6, salespersonCode: "S04", postOrder: postOverCreditLimit },
     { daysAgo: 9, salespersonCode: "S01", postOrder: postAndVoid },

@@ -13,7 +13,8 @@ const PROGRESS_TODAY = {
     S05: { routeShare: 0.25, timeShare: 0.2 },
 };
 
-const ORDER_PROBABILITY = 0.76;
+// A shop orders on three of every four visits, so each one has a recent order to repeat.
+const ORDER_CYCLE = [true, true, false, true];
 const NOTE_PROBABILITY = 0.12;
 
 const NO_ORDER_WEIGHTS = [
@@ -38,9 +39,12 @@ const formatTimestamp = timestampMs => new Date(timestampMs).toISOString();
 const listRouteCustomers = ({ customers }, { visit_day }) =>
     customers.filter(customer => customer.active && customer.visit_day === visit_day);
 
-const pickOutcome = (faker, { isFirstVisit }) => {
-    // The first shop always orders, so that every route has an order for orderExceptions.js.
-    if (isFirstVisit || faker.datatype.boolean(ORDER_PROBABILITY)) {
+// The first shop always orders, so that every route has an order for orderExceptions.js.
+const isOrderVisit = (routeIndex, { daysAgo }) =>
+    routeIndex === 0 || ORDER_CYCLE[(routeIndex + daysAgo) % ORDER_CYCLE.length];
+
+const pickOutcome = (faker, hasOrder) => {
+    if (hasOrder) {
         const hasNote = faker.datatype.boolean(NOTE_PROBABILITY);
         const note = hasNote ? faker.helpers.arrayElement(ORDER_NOTES) : null;
         return { outcome: VisitOutcome.ORDERED, note };
@@ -70,7 +74,7 @@ export const planRoute = (faker, salesperson, workday) => {
             customer,
             check_in_at: pickTime(0.35, 0.6),
             check_out_at: pickTime(0.85, 1),
-            ...pickOutcome(faker, { isFirstVisit: index === 0 }),
+            ...pickOutcome(faker, isOrderVisit(index, workday)),
         });
         visits.push(visit);
         if (visit.outcome === VisitOutcome.ORDERED) {
