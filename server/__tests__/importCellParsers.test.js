@@ -76,7 +76,7 @@ const PARSER_CASES = [
             0: 0,
             "Non-PPN": 0,
         },
-        invalidTexts: ["1", "ya", "-11%"],
+        invalidTexts: ["1", "0,5", "1375", "ya", "-11%"],
     },
     {
         description: "a visit day",

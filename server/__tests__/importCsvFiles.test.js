@@ -125,6 +125,13 @@ for (const line of ["B,Kopi, 20 g,pcs,Drinks", "B,Kopi, 20 g,pcs,"]) {
     });
 }
 
+test("refuses a second table whose columns are in another order", async () => {
+    const { report } = await importProducts(`${PLAIN_CSV}name,sku,base_unit\nGula,GL-1,kg\n`);
+
+    assert.equal(report.invalid_count, 2);
+    assert.match(report.errors[1].message, /^Row 4 starts a table with other columns/);
+});
+
 test("names the row of a quotation mark that is never closed", async () => {
     await assert.rejects(importProducts(buildCsv(HEADER, TEA_LINE, 'B,"Kopi,pcs', "C,Gula,kg")), {
         status: 422,

@@ -158,6 +158,26 @@ for (const [header, message] of HEADERS_THAT_NEED_AN_ANSWER) {
     });
 }
 
+test("asks about the unit when the title says per carton", async () => {
+    await assert.rejects(
+        importRetailPrices(`Daftar Harga per Karton\n${buildPriceCsv("150.000")}`),
+        { status: 422, message: /per base unit or per large unit/ },
+    );
+});
+
+test("asks about tax when a footnote says that prices include it", async () => {
+    await assert.rejects(
+        importRetailPrices(`${buildPriceCsv("13.875")}* Harga sudah termasuk PPN\n`),
+        { status: 422, message: /include tax/ },
+    );
+});
+
+test("asks nothing when a footnote says that prices exclude tax", async () => {
+    const content = `${buildPriceCsv("12.500")}* Harga belum termasuk PPN\n`;
+
+    assert.equal((await importRetailPrices(content)).storedPrice, 12_500);
+});
+
 test("reads the chosen one of several price columns", async () => {
     const content = buildPriceCsv("12.000;13.000", "Harga Grosir;Harga Eceran");
 

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { utils } from "@e965/xlsx";
 import { registerDistributor } from "@sambang/dev/testing/adminClient";
 import {
     buildNumberCell,
@@ -80,7 +81,7 @@ test("gives a merged category to each of its rows", async () => {
         [null, ...COFFEE_SHEET[1]],
     ];
     const editWorkbook = ({ Sheets }) => {
-        Sheets.Barang["!merges"] = [{ s: { r: 1, c: 0 }, e: { r: 2, c: 0 } }];
+        Sheets.Barang["!merges"] = [utils.decode_range("A2:A3")];
     };
 
     const { products } = await importProducts(
@@ -90,6 +91,22 @@ test("gives a merged category to each of its rows", async () => {
     assert.deepEqual(
         products.map(product => product.category),
         ["Minuman", "Minuman"],
+    );
+});
+
+test("makes no product of the second row of a merged header", async () => {
+    const rows = [HEADERS, [null, null, "Kecil"], TEA_SHEET[1]];
+    const editWorkbook = ({ Sheets }) => {
+        Sheets.Barang["!merges"] = ["A1:A2", "B1:B2"].map(utils.decode_range);
+    };
+
+    const { products } = await importProducts(
+        buildWorkbookFile({ Barang: rows }, { editWorkbook }),
+    );
+
+    assert.deepEqual(
+        products.map(product => product.sku),
+        ["TM-350"],
     );
 });
 

@@ -1,6 +1,6 @@
 import { RowResult } from "@sambang/domain/imports";
 import { truncateText } from "./cells/CellError.js";
-import { isFilledCell } from "./cells/cells.js";
+import { getCell, isFilledCell } from "./cells/cells.js";
 import { countUsedCells } from "./layout/buildTable.js";
 import { findIgnoredRows } from "./layout/findIgnoredRows.js";
 import { findOverlongRows } from "./layout/findOverlongRows.js";
@@ -10,6 +10,15 @@ const OVERLONG_ROW_MESSAGE =
     "The row has more cells than the header, which ends at this column. " +
     "Remove the extra cell, or put a value with a comma in quotes";
 
+/** Finds a header that is not a repeat of the first. The mapping would misread the rows under it. */
+const findSecondTableHeader = ({ headerRow, rows, mapping }, keyField, isKnownRow) => {
+    const headers = new Set(headerRow.cells.map(cell => cell.text.toLowerCase()));
+    return rows.find(row => {
+        const key = getCell(row, mapping[keyField]).text;
+        return key !== "" && headers.has(key.toLowerCase()) && !isKnownRow(row, key);
+    });
+};
+
 /**
  * Returns a plan for each row of `table`: `{ row, result, key, name, errors, warnings }`, and what
  * `planRow(reader)` returns for a data row.
@@ -17,6 +26,11 @@ const OVERLONG_ROW_MESSAGE =
 export const planRows = (table, { keyField, storedIndex, planRow }) => {
     const ignoredRows = findIgnoredRows(table, keyField, storedIndex);
     const overlongRows = findOverlongRows(table);
+    const secondHeaderRow = findSecondTableHeader(
+        table,
+        keyField,
+        (row, key) => ignoredRows.has(row) || storedIndex.find(key),
+    );
     const lastHeader = table.headers[countUsedCells(table.headerRow) - 1];
 
     return table.rows.map(row => {
@@ -33,6 +47,13 @@ export const planRows = (table, { keyField, storedIndex, planRow }) => {
             reader.addWarning(null, `${ignoredRows.get(row)}, so the row is left out`);
             const name = truncateText(row.cells.find(isFilledCell).text);
             return { ...rowPlan, result: RowResult.IGNORED, key: "", name };
+        }
+        if (secondHeaderRow && row.number >= secondHeaderRow.number) {
+            reader.addError(
+                keyField,
+                `Row ${secondHeaderRow.number} starts a table with other columns. Move it to its own sheet`,
+            );
+            return rowPlan;
         }
         if (overlongRows.has(row)) {
             const error = { row: row.number, column: lastHeader, message: OVERLONG_ROW_MESSAGE };

@@ -25,7 +25,7 @@ const buildHeaderRowOptions = table => [
 ];
 
 const buildColumnOptions = table => [
-    { value: NO_COLUMN, label: "Not imported" },
+    { value: NO_COLUMN, label: "Not used" },
     ...table.columns.map(({ header, sample }, index) => ({
         value: String(index),
         label: header,

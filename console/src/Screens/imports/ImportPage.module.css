@@ -8,7 +8,7 @@
 
 .columnGrid {
     display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(7.5rem, 1fr));
+    grid-template-columns: repeat(2, minmax(0, 1fr));
     gap: var(--mantine-spacing-xs);
     margin-top: -0.375rem;
 }
@@ -45,6 +45,23 @@
 /* Keeps a focused control from scrolling in under the action bar. */
 :root:has(.actionBar) {
     scroll-padding-bottom: 8rem;
+}
+
+@media (width >= 48em) {
+    .columnGrid {
+        display: flex;
+        flex-wrap: wrap;
+
+        & > * {
+            flex: auto;
+            min-width: 5rem;
+            max-width: 20rem;
+        }
+    }
+
+    .columnInput {
+        field-sizing: content;
+    }
 }
 
 @media (width < 48em) {

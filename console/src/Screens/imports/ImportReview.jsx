@@ -95,7 +95,7 @@ export const ImportReview = ({ resource, upload, onSelectFile, onCancel, onImpor
 
     return (
         <>
-            <Fieldset variant="unstyled" miw={0} disabled={saveMutation.isPending}>
+            <Fieldset variant="unstyled" m={0} miw={0} disabled={saveMutation.isPending}>
                 <Stack>
                     <FileSummary file={upload.file} preview={preview} onSelectFile={replaceFile} />
                     {preview?.sheets.length > 1 && (

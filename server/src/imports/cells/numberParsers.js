@@ -7,6 +7,9 @@ const EXPONENT_PATTERN = /^\d(?:[.,](\d+))?E\+(\d+)$/i;
 const TAX_RATE_PATTERN = /^(?:ppn *)?(\d+(?:[.,]\d+)?) *(%)?$/i;
 const TAX_EXEMPT_PATTERN = /^((non|bebas|tanpa) ?(ppn|pajak)|bebas|exempt|none)$/;
 
+// Rates of 0.5% and 1% exist, so a number from 0.5 to 1 may be a percentage or a fraction.
+const MIN_AMBIGUOUS_TAX_RATE = 0.5;
+
 /** 1.2500E+04 has every digit of 12500, but 1.25E+04 may be a rounded 12,499 and returns NaN. */
 const parseWholeNumber = text => {
     const [, decimals = "", exponent] = text.match(EXPONENT_PATTERN) ?? [];
@@ -42,12 +45,14 @@ export const parseTaxRateCell = cell => {
         return 0;
     }
     const [, digits, percentSign] = cell.text.normalize("NFKC").match(TAX_RATE_PATTERN) ?? [];
-    if (!digits) {
+    const number = digits && new Big(digits.replace(",", "."));
+    if (!number || number.gt(100)) {
         throw new CellError(`${quoteText(cell.text)} is not a tax rate such as 11%`);
     }
-    const number = new Big(digits.replace(",", "."));
-    if (!percentSign && number.eq(1)) {
-        throw new CellError(`${quoteText(cell.text)} can mean 1% or 100%. Add the % sign`);
+    if (!percentSign && number.gte(MIN_AMBIGUOUS_TAX_RATE) && number.lte(1)) {
+        throw new CellError(
+            `${quoteText(cell.text)} can mean ${digits}% or ${number.times(100)}%. Add the % sign`,
+        );
     }
     return (percentSign || number.gt(1) ? number.div(100) : number).toNumber();
 };

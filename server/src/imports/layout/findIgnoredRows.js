@@ -11,6 +11,8 @@ const SENTENCE_PATTERN = /\S\s+\S+\s+\S/;
 
 const getFilledTexts = row => row.cells.filter(isFilledCell).map(cell => cell.text);
 
+const joinTexts = texts => texts.join().toLowerCase();
+
 const isTotalRow = (texts, key) => {
     const labels = texts.filter(text => text === key || !NUMERIC_PATTERN.test(text));
     return labels.length === 1 && TOTAL_PATTERN.test(normalizeWords(labels[0]));
@@ -21,8 +23,11 @@ const isTotalRow = (texts, key) => {
  * incomplete record is not in it, so that it gets an error. `storedIndex` is a KeyIndex.
  */
 export const findIgnoredRows = ({ titleRows, headerRow, rows, mapping }, keyField, storedIndex) => {
-    const headingLines = new Set([...titleRows, headerRow].map(row => getFilledTexts(row).join()));
+    const headingLines = new Set(
+        [...titleRows, headerRow].map(row => joinTexts(getFilledTexts(row))),
+    );
     const lastTableRow = rows.findLast(row => getFilledTexts(row).length > 1);
+    const keyHeader = getCell(headerRow, mapping[keyField]).text;
     const mappedIndexes = Object.values(mapping);
 
     const findReason = row => {
@@ -31,7 +36,10 @@ export const findIgnoredRows = ({ titleRows, headerRow, rows, mapping }, keyFiel
             return undefined;
         }
         const texts = getFilledTexts(row);
-        if (headingLines.has(texts.join()) || texts.every(text => UNIT_LABEL_PATTERN.test(text))) {
+        // A header cell that is merged down over two rows repeats in the second.
+        const isSecondHeaderRow = row === rows[0] && key !== "" && key === keyHeader;
+        const isUnitRow = texts.every(text => UNIT_LABEL_PATTERN.test(text));
+        if (isSecondHeaderRow || isUnitRow || headingLines.has(joinTexts(texts))) {
             return "A heading";
         }
         if (isTotalRow(texts, key)) {

@@ -2,25 +2,38 @@ import { PriceUnit } from "@sambang/domain/imports";
 import { roundAmount } from "@sambang/domain/totals";
 import Big from "big.js";
 import { CellError, quoteText } from "../cells/CellError.js";
-import { normalizeKey, normalizeWords } from "../cells/cells.js";
+import { isFilledCell, normalizeKey, normalizeWords } from "../cells/cells.js";
 
-const LARGE_UNIT_HEADER_PATTERN =
-    /\b(karton|krt|ktn|carton|ctn|case|dus|box|bal|lusin|besar|large)\b/;
-const TAX_HEADER_PATTERN = /\b(ppn|pajak|tax|vat)\b/;
-const TAX_EXCLUDED_HEADER_PATTERN = /\b(ex|exc\w*|belum|sebelum|tanpa|tidak|non|before|without)\b/;
+const LARGE_UNIT_WORDS = "karton|krt|ktn|carton|ctn|case|dus|box|bal|lusin|besar|large";
+const LARGE_UNIT_HEADER_PATTERN = new RegExp(`\\b(${LARGE_UNIT_WORDS})\\b`);
+const LARGE_UNIT_NOTE_PATTERN = new RegExp(`\\b(per|harga) (${LARGE_UNIT_WORDS})\\b`);
+const TAX_PATTERN = /\b(ppn|pajak|tax|vat)\b/;
+const TAX_EXCLUDED_PATTERN = /\b(ex|exc\w*|belum|sebelum|tanpa|tidak|non|not|before|without)\b/;
+
+const suggestsTaxIncluded = text => TAX_PATTERN.test(text) && !TAX_EXCLUDED_PATTERN.test(text);
+
+/** Returns the texts above the header, and those alone in their row, such as a footnote. */
+const listNotes = ({ titleRows, rows }) =>
+    [...titleRows, ...rows.filter(row => row.cells.filter(isFilledCell).length === 1)].map(row =>
+        normalizeWords(row.cells.map(cell => cell.text).join(" ")),
+    );
 
 /**
  * Returns what the file's prices are for, as `{ price_unit, includes_tax }`. A value is null when
- * `options` lacks it and the price column's header, such as "Harga/Dus", contradicts the default.
+ * `options` lacks it and the file contradicts the default, as with the header "Harga/Dus" or the
+ * footnote "Harga sudah termasuk PPN".
  */
-export const resolvePriceBasis = ({ headers, mapping }, options) => {
-    const header = normalizeWords(headers[mapping.unit_price] ?? "");
-    const hasUnitColumn = "unit" in mapping;
+export const resolvePriceBasis = (table, options) => {
+    const header = normalizeWords(table.headers[table.mapping.unit_price] ?? "");
+    const notes = listNotes(table);
+    const mayBePerLargeUnit =
+        LARGE_UNIT_HEADER_PATTERN.test(header) ||
+        notes.some(note => LARGE_UNIT_NOTE_PATTERN.test(note));
+    const mayIncludeTax = [header, ...notes].some(suggestsTaxIncluded);
+
+    const hasUnitColumn = "unit" in table.mapping;
     const defaultUnit = hasUnitColumn ? PriceUnit.COLUMN : PriceUnit.BASE;
-    const unit =
-        options.price_unit ?? (LARGE_UNIT_HEADER_PATTERN.test(header) ? null : defaultUnit);
-    const mayIncludeTax =
-        TAX_HEADER_PATTERN.test(header) && !TAX_EXCLUDED_HEADER_PATTERN.test(header);
+    const unit = options.price_unit ?? (mayBePerLargeUnit ? null : defaultUnit);
     return {
         price_unit: unit === PriceUnit.COLUMN && !hasUnitColumn ? null : unit,
         includes_tax: options.includes_tax ?? (mayIncludeTax ? null : false),
