@@ -17,10 +17,8 @@ body {
 
 .phone {
     overflow: hidden;
-    padding-top: 16px;
     border: 10px solid #1c1f24;
     border-radius: 32px;
-    background: #1976d2;
     box-shadow: 0 16px 40px rgb(0 0 0 / 25%);
 }
 

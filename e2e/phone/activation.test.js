@@ -93,6 +93,15 @@ test("shows an error at each incomplete field", async () => {
     expect(screen.getByText("PIN must be 6 digits")).toBeOnTheScreen();
 });
 
+test("starts the PIN again when its field is focused", async () => {
+    await openFreshInstall();
+    await fillField("Activation PIN", WRONG_PIN);
+
+    fireEvent(screen.getByLabelText("Activation PIN"), "focus");
+
+    expect(screen.getByLabelText("Activation PIN")).toHaveDisplayValue("");
+});
+
 test("keeps only the first six digits of a pasted PIN", async () => {
     await openFreshInstall();
 

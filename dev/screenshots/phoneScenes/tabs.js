@@ -1,5 +1,11 @@
+import { openAsBlob } from "node:fs";
 import { createCompany } from "../../testing/testCompany.js";
 import { createLongTextCompany, LONG_CUSTOMER_NAME } from "../longTextCompany.js";
+
+const SAMPLE_IMAGE_URL = new URL(
+    "../../../mobile/android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png",
+    import.meta.url,
+);
 
 export const captureDemoTabs = async phone => {
     await phone.activateCompany(await phone.getDemoCompany());
@@ -26,6 +32,16 @@ export const captureDemoTabs = async phone => {
     await phone.captureScreen("settings");
     await phone.tapButton("Sign out");
     await phone.captureScreen("settings-sign-out");
+};
+
+export const captureAdImage = async phone => {
+    const company = await createLongTextCompany(phone.serverUrl);
+    const { rows: ads } = await company.adminClient.get("/admin/ads");
+    const form = new FormData();
+    form.set("file", await openAsBlob(SAMPLE_IMAGE_URL), "ad.png");
+    await company.adminClient.put(`/admin/ads/${ads[0].id}/image`, form);
+    await phone.activateCompany(company);
+    await phone.captureScreen("home-ad-image");
 };
 
 export const captureEmptyTabs = async phone => {

@@ -10,16 +10,23 @@ const DIGIT_INDEXES = Array.from({ length: PIN_LENGTH }, (_, index) => index);
 export const PinField = ({ label, value, error, onChangeText, ...inputProps }) => {
     const [isFocused, setIsFocused] = useState(false);
     const activeIndex = isFocused ? Math.min(value.length, PIN_LENGTH - 1) : null;
+    const visibleError = !isFocused && error;
+
+    // Hidden digits cannot be corrected one by one, so a return to the field starts again.
+    const handleFocus = () => {
+        setIsFocused(true);
+        onChangeText("");
+    };
 
     return (
-        <LabelledField label={label} error={error}>
+        <LabelledField label={label} error={visibleError}>
             <View style={styles.boxes}>
                 {DIGIT_INDEXES.map(index => (
                     <View
                         key={index}
                         style={[
                             styles.box,
-                            error && styles.invalidBox,
+                            visibleError && styles.invalidBox,
                             index === activeIndex && styles.activeBox,
                         ]}
                     >
@@ -32,12 +39,11 @@ export const PinField = ({ label, value, error, onChangeText, ...inputProps }) =
                     onChangeText={text =>
                         onChangeText(text.replace(/\D/g, "").slice(0, PIN_LENGTH))
                     }
-                    onFocus={() => setIsFocused(true)}
+                    onFocus={handleFocus}
                     onBlur={() => setIsFocused(false)}
                     inputMode="numeric"
                     autoComplete="off"
                     secureTextEntry
-                    selectTextOnFocus
                     caretHidden
                     style={[StyleSheet.absoluteFill, styles.input]}
                     {...inputProps}

@@ -1,6 +1,6 @@
 import { useNavigationState } from "@react-navigation/native";
 import { formatNumber } from "@sambang/domain/formats";
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { Chip } from "../../Components/Chip.jsx";
 import { FilterBar } from "../../Components/FilterBar.jsx";
 import { Screen } from "../../Components/Screen.jsx";
@@ -25,8 +25,8 @@ export const CustomersScreen = ({ navigation, route }) => {
     if (!isTabSelected && searchText !== "") {
         setSearchText("");
     }
-    // The field shows each keystroke before the list renders its result.
-    const query = useDeferredValue(searchText.trim());
+    // Not deferred: FlashList changes its layout while rendering, so a render must not be dropped.
+    const query = searchText.trim();
 
     const matches = useMemo(() => searchCustomers(customers, query), [customers, query]);
     const routeMatches = useMemo(() => {
