@@ -8,6 +8,11 @@ import {
 import { hasLargeUnit, splitQtyBase } from "@sambang/domain/quantities";
 import { calculateCreditExcess } from "@sambang/domain/totals";
 
+const preventWrapping = text => text.replaceAll(" ", "\u00a0");
+
+/** Joins the `details` that are present with " · ", and lets the text wrap only between them. */
+export const joinDetails = (...details) => details.filter(Boolean).map(preventWrapping).join(" · ");
+
 export const formatItemCount = lineCount => formatCount(lineCount, "item");
 
 /** Returns "15 pcs". */
@@ -17,13 +22,12 @@ export const formatBaseQuantity = ({ qty_base, base_unit }) =>
 export const formatDiscount = discount_pct => `${formatPercent(discount_pct)} off`;
 
 /** Returns "1,400 / pcs · 168,000 / ctn". */
-export const formatUnitPrices = (product, unit_price, formatAmount = formatNumber) => {
-    const baseUnitPrice = `${formatAmount(unit_price)} / ${product.base_unit}`;
-    if (!hasLargeUnit(product)) {
-        return baseUnitPrice;
-    }
-    return `${baseUnitPrice} · ${formatAmount(unit_price * product.units_per_large)} / ${product.large_unit}`;
-};
+export const formatUnitPrices = (product, unit_price, formatAmount = formatNumber) =>
+    joinDetails(
+        `${formatAmount(unit_price)} / ${product.base_unit}`,
+        hasLargeUnit(product) &&
+            `${formatAmount(unit_price * product.units_per_large)} / ${product.large_unit}`,
+    );
 
 const formatBothQuantities = line => {
     const { largeUnitCount, baseUnitCount } = splitQtyBase(line);
@@ -44,11 +48,10 @@ export const formatLineCalculation = line => {
 
 /** Returns "Minyak Goreng 1 L: now Rp 13,000, was Rp 12,500", for an entry of `priceChanges`. */
 export const formatPriceChange = ({ previousLine, line }) => {
+    const formatPrice = ({ unit_price }) => preventWrapping(formatMoney(unit_price));
     const changes = [];
     if (line.unit_price !== previousLine.unit_price) {
-        changes.push(
-            `now ${formatMoney(line.unit_price)}, was ${formatMoney(previousLine.unit_price)}`,
-        );
+        changes.push(`now ${formatPrice(line)}, was ${formatPrice(previousLine)}`);
     }
     if (line.tax_rate !== previousLine.tax_rate) {
         changes.push(

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { Row } from "../../Components/Row.jsx";
 import { Text } from "../../Components/Text.jsx";
 
-/** A `title` that wraps beside its `amount`. An amount that needs half the row moves below it. */
+/** A `title` that wraps beside its `amount`. A very long amount moves below the title. */
 export const AmountRow = ({ title, amount, weight }) => (
     <Row canWrap align="flex-start" style={styles.row}>
         <Text variant="label" weight={weight} style={styles.title}>
@@ -16,5 +16,5 @@ export const AmountRow = ({ title, amount, weight }) => (
 
 const styles = StyleSheet.create({
     row: { justifyContent: "flex-end" },
-    title: { flexGrow: 1, flexBasis: "55%" },
+    title: { flexGrow: 1, flexBasis: "62%" },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatMoney } from "@sambang/domain/formats";
 import { StyleSheet } from "react-native";
 import { Card } from "../../Components/Card.jsx";
@@ -8,23 +7,16 @@ import { Text } from "../../Components/Text.jsx";
 import { spacing } from "../../Config/theme.js";
 import { formatItemCount } from "../../Formats/orders.js";
 import { useAccount, useRecords } from "../../Hooks/useAccount.js";
+import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { AmountRow } from "./AmountRow.jsx";
 
 /** Opens the summary of the order whose `header` it shows. */
 export const OrderCard = ({ header, title = header.customer_name }) => {
-    const navigation = useNavigation();
+    const openOrder = useOpenOrder();
     const orderVoid = useRecords(useAccount().voidStore).get(header.id);
 
     return (
-        <Card
-            onPress={() =>
-                navigation.navigate("OrderSummary", {
-                    orderId: header.id,
-                    customerId: header.customer_id,
-                })
-            }
-            style={styles.card}
-        >
+        <Card onPress={() => openOrder(header)} style={styles.card}>
             <AmountRow title={title} amount={formatMoney(header.grand_total)} />
             <Row canWrap style={styles.details}>
                 <Text variant="caption" color="secondary">

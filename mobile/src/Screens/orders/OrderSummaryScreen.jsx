@@ -21,6 +21,7 @@ const TITLE = "Order summary";
 const OrderSummary = ({ order }) => (
     <Screen
         title={TITLE}
+        maxTitleLines={2}
         hasBackButton
         headerAction={<WithdrawOrderButton order={order} />}
         footer={<SummaryActions order={order} />}

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ConfirmSheet } from "../../Components/ConfirmSheet.jsx";
+import { useServices } from "../../Hooks/useServices.js";
 
 /**
  * While `hasSaveFailed`, leaving the screen tries `saveChanges` again, and asks before the changes
@@ -8,7 +9,14 @@ import { ConfirmSheet } from "../../Components/ConfirmSheet.jsx";
  */
 export const UnsavedChangesGuard = ({ title, hasSaveFailed, saveChanges }) => {
     const navigation = useNavigation();
+    const { appState } = useServices();
     const [blockedAction, setBlockedAction] = useState(null);
+
+    // Space is freed in another app, so the return to this one is the moment to try again.
+    useEffect(
+        () => (hasSaveFailed ? appState.subscribeToForeground(saveChanges) : undefined),
+        [appState, hasSaveFailed, saveChanges],
+    );
 
     usePreventRemove(hasSaveFailed, async ({ data }) => {
         if (await saveChanges()) {
@@ -20,7 +28,7 @@ export const UnsavedChangesGuard = ({ title, hasSaveFailed, saveChanges }) => {
 
     return (
         <ConfirmSheet
-            isVisible={blockedAction !== null}
+            isVisible={hasSaveFailed && blockedAction !== null}
             title={title}
             message="This phone's storage is full. Free up some space and come back, or your latest changes are lost."
             confirmLabel="Leave without saving"

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatCount, formatMoney, formatQuantity } from "@sambang/domain/formats";
 import { StyleSheet } from "react-native";
 import { Card } from "../../Components/Card.jsx";
@@ -9,13 +8,14 @@ import { SectionTitle } from "../../Components/SectionTitle.jsx";
 import { Text } from "../../Components/Text.jsx";
 import { spacing } from "../../Config/theme.js";
 import { formatDay } from "../../Formats/dates.js";
+import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useToday } from "../../Hooks/useToday.js";
 
 const MAX_PREVIEW_LINE_COUNT = 4;
 
 /** Shows what "Repeat last" would order. `order` is undefined for a customer without one. */
 export const LastOrderSection = ({ order }) => {
-    const navigation = useNavigation();
+    const openOrder = useOpenOrder();
     const today = useToday();
 
     if (!order) {
@@ -24,7 +24,7 @@ export const LastOrderSection = ({ order }) => {
                 <ListItem
                     icon="history"
                     title="No order to repeat yet"
-                    caption="Take an order now, and repeat it next time."
+                    caption="Take one now to repeat next time."
                 />
             </Card>
         );
@@ -40,15 +40,7 @@ export const LastOrderSection = ({ order }) => {
                     {formatMoney(order.grand_total)}
                 </Text>
             </SectionTitle>
-            <Card
-                onPress={() =>
-                    navigation.navigate("OrderSummary", {
-                        orderId: order.id,
-                        customerId: order.customer_id,
-                    })
-                }
-                style={styles.card}
-            >
+            <Card onPress={() => openOrder(order)} style={styles.card}>
                 {previewLines.map(line => (
                     <Row key={line.id} align="flex-start">
                         <Fill>

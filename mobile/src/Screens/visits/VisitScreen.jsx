@@ -53,6 +53,7 @@ export const VisitScreen = ({ navigation }) => {
     return (
         <Screen
             title={visit.customer_name}
+            maxTitleLines={2}
             subtitle={customer?.address}
             hasBackButton
             footer={

@@ -20,7 +20,7 @@ export const useEndVisit = (visit, onEnded) => {
         await visitStore.endVisit(visit.id, noOrderReason);
         setPrompt({});
         await onEnded?.();
-        showSnackbar({ message: `Visit to ${visit.customer_name} ended` });
+        showSnackbar({ message: "Visit ended" });
     };
 
     const showNextPrompt = async ([draft, ...remainingDrafts]) => {

@@ -6,7 +6,7 @@ import { Row } from "../../../Components/Row.jsx";
 import { Text } from "../../../Components/Text.jsx";
 import { Touchable } from "../../../Components/Touchable.jsx";
 import { sizes, spacing } from "../../../Config/theme.js";
-import { formatBaseQuantity, formatDiscount } from "../../../Formats/orders.js";
+import { formatBaseQuantity, formatDiscount, joinDetails } from "../../../Formats/orders.js";
 import { AmountRow } from "../AmountRow.jsx";
 
 const formatPackSize = line =>
@@ -33,7 +33,7 @@ export const LineHeading = ({ line, isActive, onPress }) => {
             <AmountRow title={line.product_name} amount={formatNumber(line.line_total)} />
             <Row canWrap style={styles.detailRow}>
                 <Text variant="caption" color="secondary" style={styles.details}>
-                    {details.filter(Boolean).join(" · ")}
+                    {joinDetails(...details)}
                 </Text>
                 {isActive ? (
                     <Badge label={formatDiscount(line.discount_pct)} icon="pencil" />

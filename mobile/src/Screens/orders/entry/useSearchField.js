@@ -1,11 +1,11 @@
-import { useCallback, useDeferredValue, useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 /** Holds the search text. `selectQuery` focuses and selects it, so that typing replaces it. */
 export const useSearchField = () => {
     const inputRef = useRef(null);
     const [{ text, selection }, setField] = useState({ text: "" });
-    // The field shows each keystroke before the list renders its result.
-    const query = useDeferredValue(text.trim());
+    // Not useDeferredValue: FlashList changes its layouts during render, so it cannot be interrupted.
+    const query = text.trim();
     const hasQuery = query !== "";
 
     const selectQuery = useCallback(() => {
