@@ -18,9 +18,12 @@ const fetchSession = async () => {
 export const useSessionQuery = () =>
     useQuery({ queryKey: SESSION_QUERY_KEY, queryFn: fetchSession });
 
-export const registerDistributor = registration => api.post("/register", registration);
+const startSession = async (path, body) =>
+    queryClient.setQueryData(SESSION_QUERY_KEY, await api.post(path, body));
 
-export const signIn = credentials => api.post("/session", credentials);
+export const registerDistributor = registration => startSession("/register", registration);
+
+export const signIn = credentials => startSession("/session", credentials);
 
 export const signOut = async () => {
     await api.delete("/session");

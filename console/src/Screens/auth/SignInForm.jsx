@@ -27,7 +27,7 @@ export const SignInForm = ({ fixedEmail }) => (
                 label="Password"
                 autoComplete="current-password"
                 data-autofocus
-                description="Forgot it? Staff ask the owner. Owners ask whoever runs this server."
+                description="Forgot it? Ask the owner, or whoever runs this server."
             />
             <FormError />
             <SubmitButton mt={4}>Sign in</SubmitButton>
