@@ -36,5 +36,5 @@ export const BrandScreen = ({ footer, children }) => {
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1, justifyContent: "center", gap: spacing.lg, padding: spacing.lg },
-    footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    footer: { padding: spacing.lg },
 });

@@ -26,7 +26,7 @@ export const FirstSyncScreen = () => {
 
     return (
         <BrandScreen footer={failure && failureActions}>
-            <BrandMark />
+            {!failure && <BrandMark />}
             <BrandCard>
                 <View>
                     <Text role="heading" variant="heading">

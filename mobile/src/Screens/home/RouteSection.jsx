@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatNumber } from "@sambang/domain/formats";
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "../../Components/Card.jsx";
 import { ListItem } from "../../Components/ListItem.jsx";
 import { ProgressBar } from "../../Components/ProgressBar.jsx";
@@ -14,7 +14,7 @@ import { groupRouteCustomers } from "../customers/routeSelectors.js";
 import { useOpenCustomer } from "../customers/useOpenCustomer.js";
 import { useVisitContext } from "../customers/useVisitContext.js";
 
-const NEXT_CUSTOMER_COUNT = 2;
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 const NextCustomer = ({ customer, isFirst }) => {
     const openCustomer = useOpenCustomer(customer);
@@ -32,6 +32,8 @@ const NextCustomer = ({ customer, isFirst }) => {
 };
 
 const RouteProgress = ({ visiting, remaining, visited }) => {
+    // On a short screen, more rows would push the latest news out of view.
+    const nextCustomerCount = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 4 : 2;
     const visitedCount = visiting.length + visited.length;
     const routeSize = visitedCount + remaining.length;
 
@@ -57,7 +59,7 @@ const RouteProgress = ({ visiting, remaining, visited }) => {
                     {formatNumber(visitedCount)} of {formatNumber(routeSize)} visited
                 </Text>
             </Row>
-            {remaining.slice(0, NEXT_CUSTOMER_COUNT).map((customer, index) => (
+            {remaining.slice(0, nextCustomerCount).map((customer, index) => (
                 <NextCustomer key={customer.id} customer={customer} isFirst={index === 0} />
             ))}
             {visited.length === routeSize && (
