@@ -190,3 +190,17 @@ test("links a past export to its orders that were voided since", async ({ page, 
 
     await expect(getOrderLinks(page)).toHaveText([order.order_reference]);
 });
+
+test("clears the warning of an export whose only order was voided", async ({
+    page,
+    orderCompany,
+}) => {
+    const order = await orderCompany.postOrder();
+    await orderCompany.createExportBatch();
+    await orderCompany.adminClient.voidOrder(order, "Shop closed down");
+    await page.goto("orders/exports");
+
+    await downloadFromMenu(page, "Download");
+
+    await expect(page.getByText("Downloaded", { exact: true })).toBeVisible();
+});

@@ -64,7 +64,6 @@ const BatchDownloadMenu = ({ batch }) => {
             label={batch.downloaded_at ? "Download again" : "Download"}
             variant={batch.downloaded_at ? "light" : "filled"}
             size="xs"
-            disabled={batch.voided_count === batch.order_count}
             onSelect={download.mutateAsync}
         />
     );
