@@ -2,7 +2,7 @@ import { ApiError, ErrorCode } from "./errors.js";
 import { formatNumber } from "./formats.js";
 
 const MAX_REPORTED_FIELDS = 20;
-const JOI_OPTIONS = { abortEarly: false, errors: { wrap: { label: false, array: false } } };
+const REPORT_OPTIONS = { abortEarly: false, errors: { wrap: { label: false, array: false } } };
 
 // Replaces those of joi's default messages that are too technical for a form.
 const MESSAGE_FORMATTERS = {
@@ -27,12 +27,14 @@ const formatMessage = detail => MESSAGE_FORMATTERS[detail.type]?.(detail.context
  * `{ fields }` with the first message for each invalid field path.
  */
 export const validateInput = (schema, input) => {
-    const { value, error } = schema.validate(input, JOI_OPTIONS);
+    // joi caches each field's preferences only under its default options, so valid input uses those.
+    const { value, error } = schema.validate(input);
     if (!error) {
         return { value };
     }
+    const { details } = schema.validate(input, REPORT_OPTIONS).error;
     const fields = {};
-    for (const detail of error.details.slice(0, MAX_REPORTED_FIELDS)) {
+    for (const detail of details.slice(0, MAX_REPORTED_FIELDS)) {
         fields[detail.path.join(".")] ??= formatMessage(detail);
     }
     return { fields };

@@ -29,6 +29,12 @@ export const datetimeField = Joi.string()
 export const createTextField = maxLength =>
     Joi.string().trim().max(maxLength).pattern(UNSTORABLE_CHARACTER_PATTERN, { invert: true });
 
+// joi checks items() before max(), so the items of an overlong array are skipped explicitly.
+export const limitArrayLength = (arraySchema, maxLength) => {
+    const limitedArray = Joi.array().max(maxLength);
+    return limitedArray.when(limitedArray, { then: arraySchema });
+};
+
 export const codeField = createTextField(MAX_CODE_LENGTH);
 export const nameField = createTextField(MAX_NAME_LENGTH);
 

@@ -11,6 +11,7 @@ import {
     datetimeField,
     discountPctField,
     idField,
+    limitArrayLength,
     numberField,
     qtyBaseField,
     taxRateField,
@@ -29,6 +30,12 @@ const orderLineSchema = Joi.object({
     line_total: amountField.required(),
 }).unknown();
 
+const orderLinesSchema = Joi.array()
+    .items(orderLineSchema)
+    .min(1)
+    .unique("id")
+    .unique("product_id");
+
 // Unknown keys are allowed, so that an order from a newer app is not rejected by an older server.
 const orderSchema = Joi.object({
     id: idField.required(),
@@ -45,13 +52,7 @@ const orderSchema = Joi.object({
     discount_total: amountField.required(),
     tax_total: amountField.required(),
     grand_total: amountField.required(),
-    lines: Joi.array()
-        .items(orderLineSchema)
-        .min(1)
-        .max(MAX_ORDER_LINES)
-        .unique("id")
-        .unique("product_id")
-        .required(),
+    lines: limitArrayLength(orderLinesSchema, MAX_ORDER_LINES).required(),
 }).unknown();
 
 const assertAmount = (field, actual, expected) => {
