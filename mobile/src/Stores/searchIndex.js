@@ -17,17 +17,27 @@ const getSearchIndex = (records, codeField) => {
             searchText: normalizeText(`${record.name}\n${record[codeField]}`),
         }));
         entries.sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
-        indexCache.set(records, entries);
+        indexCache.set(records, {
+            sortedRecords: entries.map(entry => entry.record),
+            searchTexts: entries.map(entry => entry.searchText),
+        });
     }
     return indexCache.get(records);
 };
 
 const searchRecords = (records, codeField, query) => {
-    let entries = getSearchIndex(records, codeField);
-    for (const word of normalizeText(query).match(/\S+/g) ?? []) {
-        entries = entries.filter(entry => entry.searchText.includes(word));
-    }
-    return entries.map(entry => entry.record);
+    const { sortedRecords, searchTexts } = getSearchIndex(records, codeField);
+    // The longest word excludes the most records, so the other words are rarely compared.
+    const [longestWord, ...otherWords] = normalizeText(query)
+        .trim()
+        .split(/\s+/)
+        .sort((first, second) => second.length - first.length);
+    const hasOtherWords = text => otherWords.every(word => text.includes(word));
+    return sortedRecords.filter(
+        (_, index) =>
+            searchTexts[index].includes(longestWord) &&
+            (otherWords.length === 0 || hasOtherWords(searchTexts[index])),
+    );
 };
 
 // Both searches take a store's `records`, ignore case, accents and word order, and sort by name.
