@@ -2,8 +2,8 @@ import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { Card } from "../../Components/Card.jsx";
 import { useSession } from "../../Hooks/useSession.js";
-import { PasswordChangeDrawer } from "./PasswordChangeDrawer.jsx";
 import { RoleBadge } from "./RoleBadge.jsx";
+import { PasswordChangeDrawer } from "./settingsDrawers.js";
 import { SettingsTable } from "./SettingsTable.jsx";
 
 export const AccountCard = () => {

@@ -3,7 +3,7 @@ import { useDisclosure } from "@mantine/hooks";
 import { formatPercent } from "@sambang/domain/formats";
 import { Card } from "../../Components/Card.jsx";
 import { useSession } from "../../Hooks/useSession.js";
-import { CompanyDrawer } from "./CompanyDrawer.jsx";
+import { CompanyDrawer } from "./settingsDrawers.js";
 import { SettingsTable } from "./SettingsTable.jsx";
 
 export const CompanyCard = () => {

@@ -1,8 +1,8 @@
-import { AdminRole } from "@sambang/domain/schemas/account";
 import { StatusBadge } from "../../Components/StatusBadge.jsx";
+import { isOwnerAccount } from "./isOwnerAccount.js";
 
 export const RoleBadge = ({ account }) =>
-    account.role === AdminRole.OWNER ? (
+    isOwnerAccount(account) ? (
         <StatusBadge tone="info">Owner</StatusBadge>
     ) : (
         <StatusBadge>Staff</StatusBadge>

@@ -1,13 +1,13 @@
 import { SimpleGrid, Stack } from "@mantine/core";
-import { AdminRole } from "@sambang/domain/schemas/account";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { useSession } from "../../Hooks/useSession.js";
 import { AccountCard } from "./AccountCard.jsx";
 import { CompanyCard } from "./CompanyCard.jsx";
+import { isOwnerAccount } from "./isOwnerAccount.js";
 import { StaffCard } from "./StaffCard.jsx";
 
 export const SettingsPage = () => {
-    const isOwner = useSession().admin.role === AdminRole.OWNER;
+    const isOwner = isOwnerAccount(useSession().admin);
     return (
         <>
             <PageHeader

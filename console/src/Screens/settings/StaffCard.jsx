@@ -1,6 +1,5 @@
 import { Text } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { AdminRole } from "@sambang/domain/schemas/account";
 import { useAllRowsQuery } from "../../Api/queries.js";
 import { AddButton } from "../../Components/AddButton.jsx";
 import { Card } from "../../Components/Card.jsx";
@@ -8,8 +7,9 @@ import { QueryContent } from "../../Components/QueryContent.jsx";
 import { SkeletonRows } from "../../Components/SkeletonRows.jsx";
 import { RowTable } from "../../Components/table/RowTable.jsx";
 import { useDates } from "../../Hooks/useDates.js";
+import { isOwnerAccount } from "./isOwnerAccount.js";
 import { RoleBadge } from "./RoleBadge.jsx";
-import { StaffCreateDrawer } from "./StaffCreateDrawer.jsx";
+import { StaffCreateDrawer } from "./settingsDrawers.js";
 import { StaffMenu } from "./StaffMenu.jsx";
 
 const buildColumns = ({ formatDate }) => [
@@ -18,8 +18,7 @@ const buildColumns = ({ formatDate }) => [
     { key: "created_at", header: "Added", render: account => formatDate(account.created_at) },
 ];
 
-const renderActions = account =>
-    account.role === AdminRole.STAFF && <StaffMenu account={account} />;
+const renderActions = account => !isOwnerAccount(account) && <StaffMenu account={account} />;
 
 export const StaffCard = () => {
     const query = useAllRowsQuery("/staff");

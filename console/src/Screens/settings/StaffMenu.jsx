@@ -1,29 +1,9 @@
 import { useDisclosure } from "@mantine/hooks";
 import { mdiAccountRemoveOutline, mdiLockReset } from "@mdi/js";
-import { staffPasswordSchema } from "@sambang/domain/schemas/account";
 import { api } from "../../Api/client.js";
 import { ConfirmDialog } from "../../Components/ConfirmDialog.jsx";
-import { FormDrawer } from "../../Components/forms/FormDrawer.jsx";
-import { Notice } from "../../Components/Notice.jsx";
 import { RowMenu } from "../../Components/table/RowMenu.jsx";
-import { NewPasswordField } from "./NewPasswordField.jsx";
-
-const PasswordResetDrawer = ({ account, onClose }) => (
-    <FormDrawer
-        title="Reset staff password"
-        submitLabel="Reset password"
-        schema={staffPasswordSchema}
-        initialValues={{ password: "" }}
-        successMessage="Password reset"
-        onSubmit={input => api.put(`/staff/${account.id}/password`, input)}
-        onClose={onClose}
-    >
-        <NewPasswordField name="password" label="New password" data-autofocus />
-        <Notice style={{ overflowWrap: "anywhere" }}>
-            {account.email} is signed out everywhere. Tell them the new password yourself.
-        </Notice>
-    </FormDrawer>
-);
+import { PasswordResetDrawer } from "./settingsDrawers.js";
 
 const RemovalDialog = ({ account, onClose }) => (
     <ConfirmDialog
