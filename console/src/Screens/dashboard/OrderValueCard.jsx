@@ -1,11 +1,11 @@
-import { Box, Center, Text } from "@mantine/core";
+import { Center, Skeleton, Text } from "@mantine/core";
+import { lazy, Suspense } from "react";
 import { Card } from "../../Components/Card.jsx";
-import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 
-const OrderValueChart = createLazyComponent(
-    () => import("./OrderValueChart.jsx"),
-    "OrderValueChart",
-);
+const OrderValueChart = lazy(async () => {
+    const chartModule = await import("./OrderValueChart.jsx");
+    return { default: chartModule.OrderValueChart };
+});
 
 const CHART_HEIGHT = 176;
 const UNITS = [
@@ -38,9 +38,11 @@ export const OrderValueCard = ({ dailyTotals }) => {
                 </Text>
             }
         >
-            <Box h={CHART_HEIGHT}>
+            <Suspense
+                fallback={<Skeleton height={CHART_HEIGHT} role="status" aria-label="Loading" />}
+            >
                 <OrderValueChart dailyTotals={dailyTotals} unit={unit} height={CHART_HEIGHT} />
-            </Box>
+            </Suspense>
         </Card>
     );
 };
