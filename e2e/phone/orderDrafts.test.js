@@ -55,7 +55,7 @@ test("discards a draft from Order Entry", async () => {
     await addProduct();
     await tapButton("In order 1");
 
-    await tapButton("Discard");
+    await tapButton("Discard this order");
     await tapButton("Discard draft");
 
     expect(await screen.findByText("Take order")).toBeOnTheScreen();

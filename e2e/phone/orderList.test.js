@@ -5,7 +5,7 @@ import { listRowTexts } from "./support/listRows.js";
 import { queueOrder, saveDraft } from "./support/phoneRecords.js";
 import { createTestCompany, startActivatedPhone } from "./support/testPhone.jsx";
 
-const listOrderNumbers = () => listRowTexts(/^SP-/).map(([number]) => number);
+const listOrderNumbers = () => listRowTexts(/^SP-/).map(details => details.split(" · ")[0]);
 
 /** Shows Orders on Saturday, with Friday's synced order, then a queued order and a draft. */
 const startAtOrders = async () => {

@@ -85,6 +85,16 @@ test("keeps the discount when the quantity is cleared and typed again", async ()
     expect(screen.getByText("33,750")).toBeOnTheScreen();
 });
 
+test("offers Undo when a stepper removes the line", async () => {
+    await startAtOrderEntry();
+    await tapButton(`Add 1 ctn of ${OIL_NAME}`);
+    await tapButton("One ctn less");
+
+    await tapButton("Undo");
+
+    expect(screen.getByText(/^12 pcs ×/)).toBeOnTheScreen();
+});
+
 describe("the line sheet", () => {
     beforeEach(async () => {
         await startAtOrderEntry();

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { getDefaultNormalizer, screen } from "@testing-library/react-native";
 import { fillField, tapButton } from "./support/gestures.js";
 import { listRowTexts } from "./support/listRows.js";
 import {
@@ -23,7 +23,9 @@ import { createTestCompany } from "./support/testPhone.jsx";
 
 const PRODUCT_NAME_PATTERN = new RegExp(`^(${OIL_NAME}|${TEA_NAME}|${NOODLES_NAME})$`);
 
-const searchFor = query => fillField("Search products", query);
+const listProductNames = () => listRowTexts(PRODUCT_NAME_PATTERN).map(getDefaultNormalizer());
+
+const enterQuery = query => fillField("Search products", query);
 
 const createCompanyWithProducts = async () => {
     const company = await createTestCompany();
@@ -41,9 +43,9 @@ test.each([
     await startWithProducts();
     await tapButton("Beverages");
 
-    await searchFor(query);
+    await enterQuery(query);
 
-    expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual([expectedName]);
+    expect(listProductNames()).toEqual([expectedName]);
 });
 
 test("lists the customer's usual products first among the results", async () => {
@@ -51,15 +53,15 @@ test("lists the customer's usual products first among the results", async () => 
     await postPastOrders(company, [{ product: company.product }]);
     await startAtOrderEntry(company);
 
-    await searchFor("goreng");
+    await enterQuery("goreng");
 
-    expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual([OIL_NAME, NOODLES_NAME]);
+    expect(listProductNames()).toEqual([OIL_NAME, NOODLES_NAME]);
 });
 
 test("says when no product matches", async () => {
     await startAtOrderEntry();
 
-    await searchFor("payung");
+    await enterQuery("payung");
 
     expect(screen.getByText("No product matches “payung”")).toBeOnTheScreen();
 });
@@ -69,7 +71,7 @@ test("lists one category under its chip", async () => {
 
     await tapButton("Beverages");
 
-    expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual([TEA_NAME]);
+    expect(listProductNames()).toEqual([TEA_NAME]);
 });
 
 test("does not offer a product without a price", async () => {
@@ -84,7 +86,7 @@ test("does not offer a product without a price", async () => {
 
 test("selects the query after a product is added", async () => {
     await startAtOrderEntry();
-    await searchFor("minyak");
+    await enterQuery("minyak");
 
     await addProduct();
 
@@ -93,10 +95,10 @@ test("selects the query after a product is added", async () => {
 
 test("releases the selection at the next keystroke", async () => {
     await startAtOrderEntry();
-    await searchFor("minyak");
+    await enterQuery("minyak");
     await addProduct();
 
-    await searchFor("t");
+    await enterQuery("t");
 
     expect(screen.getByLabelText("Search products").props.selection).toBeUndefined();
 });
@@ -124,7 +126,7 @@ test("changes the existing line of a product that is found again", async () => {
     await startAtOrderEntry();
     await addProduct();
 
-    await searchFor("minyak");
+    await enterQuery("minyak");
     await tapButton(OIL_NAME);
     await tapButton("One pcs more");
 
@@ -150,13 +152,13 @@ describe("In order", () => {
     };
 
     test("keeps the order of entry", () => {
-        expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual(ENTERED_NAMES);
+        expect(listProductNames()).toEqual(ENTERED_NAMES);
     });
 
     test("drops a removed line", async () => {
         await removeNoodles();
 
-        expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual([TEA_NAME, OIL_NAME]);
+        expect(listProductNames()).toEqual([TEA_NAME, OIL_NAME]);
     });
 
     test("puts a removed line back at its index on Undo", async () => {
@@ -164,7 +166,7 @@ describe("In order", () => {
 
         await tapButton("Undo");
 
-        expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual(ENTERED_NAMES);
+        expect(listProductNames()).toEqual(ENTERED_NAMES);
     });
 
     test("keeps the active row in position when its stepper reaches zero", async () => {
@@ -173,7 +175,7 @@ describe("In order", () => {
         await tapButton("One pcs less");
 
         expect(screen.getByText("In order 2")).toBeOnTheScreen();
-        expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual(ENTERED_NAMES);
+        expect(listProductNames()).toEqual(ENTERED_NAMES);
     });
 
     test("withdraws Undo when the order is submitted", async () => {
@@ -195,7 +197,7 @@ describe("Usual", () => {
 
         await startAtOrderEntry(company);
 
-        expect(listRowTexts(PRODUCT_NAME_PATTERN)).toEqual([TEA_NAME, OIL_NAME]);
+        expect(listProductNames()).toEqual([TEA_NAME, OIL_NAME]);
     });
 
     test("adds the last quantity in one tap", async () => {

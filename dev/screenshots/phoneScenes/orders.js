@@ -36,6 +36,9 @@ export const captureDemoVisit = async phone => {
 
     await phone.page.getByLabel("Search products").fill("goreng");
     await phone.captureScreen("order-entry-search");
+    await phone.tapButton(/^Add 1 pcs/);
+    await phone.tapButton("One pcs less");
+    await phone.captureScreen("order-entry-zero");
     await phone.page.getByLabel("Search products").fill("payung");
     await phone.captureScreen("order-entry-no-match");
 
@@ -95,7 +98,7 @@ export const captureRejectedOrder = async phone => {
     await phone.captureScreen("summary-rejected");
     await phone.tapButton("Edit order");
     await phone.captureScreen("order-entry-changed");
-    await phone.tapButton("Discard");
+    await phone.tapButton("Discard this order");
     await phone.captureScreen("order-discard");
 };
 

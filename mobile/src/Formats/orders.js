@@ -13,6 +13,9 @@ const preventWrapping = text => text.replaceAll(" ", "\u00a0");
 /** Joins the `details` that are present with " · ", and lets the text wrap only between them. */
 export const joinDetails = (...details) => details.filter(Boolean).map(preventWrapping).join(" · ");
 
+/** Keeps a size such as "85 g" on one line, because it is what tells similar products apart. */
+export const formatProductName = name => name.replace(/\d \D{1,3}$/, preventWrapping);
+
 export const formatItemCount = lineCount => formatCount(lineCount, "item");
 
 /** Returns "15 pcs". */

@@ -16,5 +16,5 @@ export const AmountRow = ({ title, amount, weight }) => (
 
 const styles = StyleSheet.create({
     row: { justifyContent: "flex-end" },
-    title: { flexGrow: 1, flexBasis: "62%" },
+    title: { flexGrow: 1, flexBasis: "54%" },
 });

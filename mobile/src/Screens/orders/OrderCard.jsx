@@ -5,7 +5,7 @@ import { OrderStatusBadge } from "../../Components/OrderStatusBadge.jsx";
 import { Row } from "../../Components/Row.jsx";
 import { Text } from "../../Components/Text.jsx";
 import { spacing } from "../../Config/theme.js";
-import { formatItemCount } from "../../Formats/orders.js";
+import { formatItemCount, joinDetails } from "../../Formats/orders.js";
 import { useAccount, useRecords } from "../../Hooks/useAccount.js";
 import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { AmountRow } from "./AmountRow.jsx";
@@ -18,9 +18,9 @@ export const OrderCard = ({ header, title = header.customer_name }) => {
     return (
         <Card onPress={() => openOrder(header)} style={styles.card}>
             <AmountRow title={title} amount={formatMoney(header.grand_total)} />
-            <Row canWrap style={styles.details}>
-                <Text variant="caption" color="secondary">
-                    {header.number} · {formatItemCount(header.line_count)}
+            <Row>
+                <Text variant="caption" color="secondary" style={styles.details}>
+                    {joinDetails(header.number, formatItemCount(header.line_count))}
                 </Text>
                 <OrderStatusBadge order={{ ...header, ...orderVoid }} />
             </Row>
@@ -30,5 +30,5 @@ export const OrderCard = ({ header, title = header.customer_name }) => {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.xs },
-    details: { rowGap: spacing.xs },
+    details: { flex: 1 },
 });

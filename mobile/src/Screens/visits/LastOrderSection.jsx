@@ -8,6 +8,7 @@ import { SectionTitle } from "../../Components/SectionTitle.jsx";
 import { Text } from "../../Components/Text.jsx";
 import { spacing } from "../../Config/theme.js";
 import { formatDay } from "../../Formats/dates.js";
+import { formatProductName } from "../../Formats/orders.js";
 import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useToday } from "../../Hooks/useToday.js";
 
@@ -45,7 +46,7 @@ export const LastOrderSection = ({ order }) => {
                     <Row key={line.id} align="flex-start">
                         <Fill>
                             <Text variant="small" color="secondary">
-                                {line.product_name}
+                                {formatProductName(line.product_name)}
                             </Text>
                         </Fill>
                         <Text variant="small" weight="medium" align="right" style={styles.quantity}>

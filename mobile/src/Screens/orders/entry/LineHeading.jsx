@@ -6,7 +6,12 @@ import { Row } from "../../../Components/Row.jsx";
 import { Text } from "../../../Components/Text.jsx";
 import { Touchable } from "../../../Components/Touchable.jsx";
 import { sizes, spacing } from "../../../Config/theme.js";
-import { formatBaseQuantity, formatDiscount, joinDetails } from "../../../Formats/orders.js";
+import {
+    formatBaseQuantity,
+    formatDiscount,
+    formatProductName,
+    joinDetails,
+} from "../../../Formats/orders.js";
 import { AmountRow } from "../AmountRow.jsx";
 
 const formatPackSize = line =>
@@ -30,7 +35,10 @@ export const LineHeading = ({ line, isActive, onPress }) => {
             onPress={onPress}
             style={styles.heading}
         >
-            <AmountRow title={line.product_name} amount={formatNumber(line.line_total)} />
+            <AmountRow
+                title={formatProductName(line.product_name)}
+                amount={formatNumber(line.line_total)}
+            />
             <Row canWrap style={styles.detailRow}>
                 <Text variant="caption" color="secondary" style={styles.details}>
                     {joinDetails(...details)}

@@ -8,7 +8,11 @@ import { LabelledField } from "../../../Components/LabelledField.jsx";
 import { Row } from "../../../Components/Row.jsx";
 import { SectionTitle } from "../../../Components/SectionTitle.jsx";
 import { Text } from "../../../Components/Text.jsx";
-import { formatBaseQuantity, formatUnitPrices } from "../../../Formats/orders.js";
+import {
+    formatBaseQuantity,
+    formatProductName,
+    formatUnitPrices,
+} from "../../../Formats/orders.js";
 import { useAccount } from "../../../Hooks/useAccount.js";
 import { buildLineTexts, parseLineTexts } from "../../../Stores/lineInput.js";
 import { updateLineTotal } from "../../../Stores/orderLines.js";
@@ -41,7 +45,7 @@ export const LineSheet = ({ line, onRemoved, onClose }) => {
 
     return (
         <BottomSheet
-            title={line.product_name}
+            title={formatProductName(line.product_name)}
             subtitle={`${line.sku} · ${formatUnitPrices(line, line.unit_price, formatMoney)}`}
             // Like every other change to an order, valid input is kept when the salesperson goes back.
             onClose={editedLine ? submitForm : onClose}

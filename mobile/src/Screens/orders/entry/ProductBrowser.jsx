@@ -95,7 +95,7 @@ export const ProductBrowser = ({ catalogue, lastOrders, onDiscard }) => {
                 footer={
                     listKey === IN_ORDER_FILTER.key ? (
                         <Button
-                            label="Discard"
+                            label="Discard this order"
                             icon="trash-can-outline"
                             variant="text"
                             onPress={onDiscard}

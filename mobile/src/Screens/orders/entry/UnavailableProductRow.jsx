@@ -6,7 +6,7 @@ import { Fill } from "../../../Components/Fill.jsx";
 import { Row } from "../../../Components/Row.jsx";
 import { Text } from "../../../Components/Text.jsx";
 import { spacing } from "../../../Config/theme.js";
-import { formatLineCalculation } from "../../../Formats/orders.js";
+import { formatLineCalculation, formatProductName } from "../../../Formats/orders.js";
 import { AmountRow } from "../AmountRow.jsx";
 import { LineWarning } from "../LineWarning.jsx";
 import { useDraftLine } from "./useDraft.js";
@@ -20,7 +20,10 @@ export const UnavailableProductRow = ({ productId, product, warning }) => {
     if (line) {
         return (
             <Card stripeTone="error">
-                <AmountRow title={line.product_name} amount={formatNumber(line.line_total)} />
+                <AmountRow
+                    title={formatProductName(line.product_name)}
+                    amount={formatNumber(line.line_total)}
+                />
                 <Row style={styles.details}>
                     <Fill>
                         <Text variant="caption" color="secondary">

@@ -1,7 +1,8 @@
+import { formatProductName } from "../../../Formats/orders.js";
 import { useAccount } from "../../../Hooks/useAccount.js";
 import { useSnackbar } from "../../../Hooks/useSnackbar.js";
 
-/** Returns a function that removes a line, offers Undo, and returns the function that undoes it. */
+/** Returns a function that removes a line and offers Undo in a snackbar. */
 export const useRemoveLine = () => {
     const { draftStore } = useAccount();
     const { showSnackbar } = useSnackbar();
@@ -9,10 +10,9 @@ export const useRemoveLine = () => {
     return line => {
         const restoreLine = draftStore.removeLine(line.product_id);
         showSnackbar({
-            message: `${line.product_name} removed`,
+            message: `${formatProductName(line.product_name)} removed`,
             actionLabel: "Undo",
             onAction: restoreLine,
         });
-        return restoreLine;
     };
 };

@@ -5,7 +5,7 @@ import { Card } from "../../../Components/Card.jsx";
 import { Divider } from "../../../Components/Divider.jsx";
 import { Text } from "../../../Components/Text.jsx";
 import { spacing } from "../../../Config/theme.js";
-import { formatLineCalculation } from "../../../Formats/orders.js";
+import { formatLineCalculation, formatProductName } from "../../../Formats/orders.js";
 import { findProductWarning } from "../../../Stores/orderLines.js";
 import { AmountRow } from "../AmountRow.jsx";
 import { LineWarning } from "../LineWarning.jsx";
@@ -14,7 +14,7 @@ import { useCatalogue } from "../useCatalogue.js";
 const SummaryLine = ({ line, warning }) => (
     <View accessible>
         <AmountRow
-            title={line.product_name}
+            title={formatProductName(line.product_name)}
             amount={formatNumber(line.line_total)}
             weight="medium"
         />

@@ -1,21 +1,17 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useAccount } from "../../../Hooks/useAccount.js";
 import { useAction } from "../../../Hooks/useAction.js";
-import { useSnackbar } from "../../../Hooks/useSnackbar.js";
 import { buildUnitTexts, parseQuantity } from "../../../Stores/lineInput.js";
 import { RuleError } from "../../../Stores/RuleError.js";
-import { QuantitySteppers } from "./QuantitySteppers.jsx";
-import { useRemoveLine } from "./useRemoveLine.js";
 
 /**
- * The steppers of the active row. Every tap and keystroke goes straight into the order, and an
- * invalid one is refused, so the fields never differ from what Submit sends.
+ * Edits the quantity of the active row. Every tap and keystroke goes straight into the order, and an
+ * invalid one is refused, so the fields never differ from what Submit sends. `undoRemoval` is null
+ * until a quantity of zero has removed the line.
  */
-export const RowSteppers = ({ product, line, onEntered }) => {
+export const useRowQuantity = (product, line) => {
     const { draftStore } = useAccount();
-    const { hideSnackbar } = useSnackbar();
-    const removeLine = useRemoveLine();
-    const restoreLineRef = useRef(null);
+    const [undoRemoval, setUndoRemoval] = useState(null);
     const [typedInput, setTypedInput] = useState(null);
     const units = line ?? product;
     const currentQuantity = line?.qty_base ?? 0;
@@ -25,13 +21,13 @@ export const RowSteppers = ({ product, line, onEntered }) => {
             return;
         }
         if (qty_base === 0) {
-            restoreLineRef.current = removeLine(line);
+            const restoreLine = draftStore.removeLine(product.id);
+            setUndoRemoval(() => restoreLine);
             return;
         }
         // A line that passes through zero keeps its discount and its index.
-        if (!line && restoreLineRef.current) {
-            restoreLineRef.current();
-            hideSnackbar();
+        if (!line) {
+            undoRemoval?.();
         }
         draftStore.setLine(product.id, { qty_base });
     };
@@ -48,15 +44,15 @@ export const RowSteppers = ({ product, line, onEntered }) => {
     // "15 pcs" stays as typed until its field loses focus, and then becomes "1 ctn + 3 pcs".
     const isTypedInputCurrent = typedInput?.qty_base === currentQuantity;
 
-    return (
-        <QuantitySteppers
-            units={units}
-            unitTexts={
-                isTypedInputCurrent ? typedInput.unitTexts : buildUnitTexts(units, currentQuantity)
-            }
-            onChange={changeUnitTexts}
-            onBlur={() => setTypedInput(null)}
-            onSubmitEditing={onEntered}
-        />
-    );
+    return {
+        undoRemoval,
+        stepperProps: {
+            units,
+            unitTexts: isTypedInputCurrent
+                ? typedInput.unitTexts
+                : buildUnitTexts(units, currentQuantity),
+            onChange: changeUnitTexts,
+            onBlur: () => setTypedInput(null),
+        },
+    };
 };
