@@ -222,7 +222,6 @@ export const STAFF_ROUTES = {
     "PUT /admin/export-batches/:id/downloaded": ({ batch }) => ({ id: batch.id }),
 
     "GET /admin/visits": fixture => ({ query: { ...LIST, ...buildVisitFilters(fixture) } }),
-    "GET /admin/visits/counts": fixture => ({ query: buildVisitFilters(fixture) }),
     "GET /admin/route-customers": fixture => ({
         query: { ...LIST, ...buildVisitFilters(fixture) },
     }),
