@@ -1,4 +1,4 @@
-import { DEFAULT_TIME_ZONE } from "@sambang/domain/schemas/account";
+import { DEFAULT_TIME_ZONE } from "@sambang/domain/timeZones";
 import sql from "sql-template-tag";
 import {
     DEMO_DISTRIBUTOR_CODE,

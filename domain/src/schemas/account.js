@@ -7,8 +7,6 @@ const MAX_TIME_ZONE_LENGTH = 64;
 
 export const DEFAULT_TIME_ZONE = "Asia/Jakarta";
 
-export const AdminRole = { OWNER: "owner", STAFF: "staff" };
-
 export const emailField = createTextField(MAX_EMAIL_LENGTH)
     .lowercase()
     .email({ tlds: false })

@@ -1,4 +1,5 @@
-import { AdminRole, staffCreateSchema, staffPasswordSchema } from "@sambang/domain/schemas/account";
+import { AdminRole } from "@sambang/domain/adminRoles";
+import { staffCreateSchema, staffPasswordSchema } from "@sambang/domain/schemas/account";
 import { parseInput } from "@sambang/domain/validation";
 import { resetPassword } from "../auth/adminPasswords.js";
 import { requireOwner } from "../auth/authenticateAdmin.js";

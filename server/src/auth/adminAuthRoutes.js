@@ -1,4 +1,5 @@
-import { AdminRole, registrationSchema, signInSchema } from "@sambang/domain/schemas/account";
+import { AdminRole } from "@sambang/domain/adminRoles";
+import { registrationSchema, signInSchema } from "@sambang/domain/schemas/account";
 import { parseInput } from "@sambang/domain/validation";
 import { insertAdmin } from "../accounts/adminQueries.js";
 import { insertDistributor } from "../accounts/distributorQueries.js";

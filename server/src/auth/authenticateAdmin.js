@@ -1,5 +1,5 @@
+import { AdminRole } from "@sambang/domain/adminRoles";
 import { ApiError, ErrorCode } from "@sambang/domain/errors";
-import { AdminRole } from "@sambang/domain/schemas/account";
 import { findAdminSession } from "./adminSessionQueries.js";
 import { readSessionCookie } from "./sessionCookie.js";
 

@@ -1,0 +1,1 @@
+export const AdminRole = { OWNER: "owner", STAFF: "staff" };
