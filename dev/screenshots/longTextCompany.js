@@ -1,4 +1,4 @@
-import { DEFAULT_TIME_ZONE } from "@sambang/domain/schemas/account";
+import { DEFAULT_TIME_ZONE } from "@sambang/domain/timeZones";
 import dayjs from "dayjs";
 import { buildOrder, buildVisit } from "../testing/builders.js";
 import { createCompanyWithPhone } from "../testing/testCompany.js";

@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { DEFAULT_TIME_ZONE } from "@sambang/domain/schemas/account";
+import { DEFAULT_TIME_ZONE } from "@sambang/domain/timeZones";
 import { DEMO_OWNER_EMAIL, DEMO_PIN, DEMO_SALESPERSON_CODE } from "../logins.js";
 import { signInAdmin } from "../testing/adminClient.js";
 
