@@ -28,11 +28,15 @@ const EQUIVALENT_FILES = {
     "a BOM, semicolons and CRLF": `\ufeff${SEMICOLON_CSV.replaceAll("\n", "\r\n")}`,
     tabs: TAB_CSV,
     "UTF-16 text": iconv.encode(TAB_CSV, "utf-16le", { addBOM: true }),
+    "UTF-16 text without a BOM": iconv.encode(TAB_CSV, "utf-16le"),
+    "big-endian UTF-16 text": iconv.encode(TAB_CSV, "utf-16be", { addBOM: true }),
     "Windows-1252 text": iconv.encode(SEMICOLON_CSV, "windows-1252"),
     "decomposed accents": PLAIN_CSV.normalize("NFD"),
     "mixed line ends": `${HEADER}\r\n${COFFEE_LINE}\n${TEA_LINE}\r`,
     "a sep= line": `sep=;\n${SEMICOLON_CSV}`,
     "a title that has commas": `Daftar Barang, Januari, 2027\n\n${SEMICOLON_CSV}`,
+    "a title in angle brackets": `<< Daftar Barang >>\n${PLAIN_CSV}`,
+    "a header that has commas": SEMICOLON_CSV.replace("\n", ";Ukuran (p, l, t, berat, isi)\n"),
     "empty rows": buildCsv(HEADER, "", COFFEE_LINE, ",,", "   ", TEA_LINE),
     "a separator after each data row": buildCsv(HEADER, `${COFFEE_LINE},`, `${TEA_LINE},`),
     "stray spaces": buildCsv("sku , name , base_unit", '0017, "Kopi Café, 20 g" , pcs ', TEA_LINE),
@@ -76,6 +80,16 @@ for (const [description, content] of Object.entries(EQUIVALENT_FILES)) {
         const { products } = await importProducts(content);
 
         assert.deepEqual(products, EXPECTED_PRODUCTS);
+    });
+}
+
+for (const encoding of ["utf-8", "windows-1252"]) {
+    test(`reads an accent that only the last row of a long ${encoding} file has`, async () => {
+        const text = buildCsv(HEADER, ",,\n".repeat(100_000), "A,Crème,pcs");
+
+        const { products } = await importProducts(iconv.encode(text, encoding));
+
+        assert.equal(products[0].name, "Crème");
     });
 }
 

@@ -5,10 +5,12 @@ import { createHttpClient } from "@sambang/dev/testing/httpClient";
 import { buildWorkbookFile, importFile } from "@sambang/dev/testing/importFiles";
 import { startTestServer } from "@sambang/dev/testing/testServer";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from "@sambang/domain/imports";
+import { assertArchiveWithinLimits } from "../src/imports/files/assertArchiveWithinLimits.js";
 
 const server = await startTestServer();
 const adminClient = await registerDistributor(server.url);
 
+const TOO_MANY_ROWS_PATTERN = /^The file has more than .+ rows/;
 const ZIP_DIRECTORY_SIGNATURE = "PK\x01\x02";
 const ZIP_UNPACKED_SIZE_OFFSET = 24;
 
@@ -26,6 +28,9 @@ const buildWorkbookWithDeclaredSize = byteCount => {
     return bytes;
 };
 
+const buildOverlongWorkbook = cell =>
+    buildWorkbookFile({ Barang: Array(MAX_IMPORT_ROWS + 100).fill([cell]) });
+
 test("refuses a file above 20 MB", async () => {
     await assert.rejects(importProducts(Buffer.alloc(MAX_IMPORT_BYTES + 1, "a")), {
         status: 413,
@@ -41,11 +46,21 @@ test("reads a file with exactly 200,000 rows", async () => {
     assert.equal(table.row_count, MAX_IMPORT_ROWS);
 });
 
+test("refuses a workbook above the row limit before its cells are read", async () => {
+    await assert.rejects(assertArchiveWithinLimits(buildOverlongWorkbook(1)), {
+        message: TOO_MANY_ROWS_PATTERN,
+    });
+});
+
+test("does not count a workbook's empty rows against the row limit", async () => {
+    await assert.doesNotReject(assertArchiveWithinLimits(buildOverlongWorkbook("")));
+});
+
 const REFUSED_FILES = [
     [
         "one row above the limit",
         `sku,name\n${"1,2\n".repeat(MAX_IMPORT_ROWS + 1)}`,
-        /more than 200.000 rows/,
+        TOO_MANY_ROWS_PATTERN,
     ],
     ["a workbook that unpacks to 1 GB", buildWorkbookWithDeclaredSize(2 ** 30), /too much data/],
     [

@@ -29,11 +29,11 @@ const importRetailPrices = async (content, options) => {
 const buildPriceCsv = (price, priceHeader = "Harga") =>
     buildCsv(`Kode Barang;${priceHeader}`, `MG-1000;${price}`);
 
-const buildPriceWorkbook = price =>
+const buildPriceWorkbook = (price, format = '"Rp"#,##0') =>
     buildWorkbookFile({
         Harga: [
             ["Kode Barang", "Harga"],
-            ["MG-1000", buildNumberCell(price, '"Rp"#,##0')],
+            ["MG-1000", buildNumberCell(price, format)],
         ],
     });
 
@@ -45,6 +45,12 @@ for (const text of ["12.500", "12,500", "Rp 12.500,00", "Rp12.500,-"]) {
         assert.equal((await importRetailPrices(buildPriceCsv(text))).storedPrice, 12_500);
     });
 }
+
+test("reads a price with a non-breaking space in a Windows-1252 file", async () => {
+    const content = Buffer.from(buildPriceCsv("Rp\u00a012.500"), "latin1");
+
+    assert.equal((await importRetailPrices(content)).storedPrice, 12_500);
+});
 
 test("refuses the price 12,5 because rupiah amounts are whole numbers", async () => {
     const { report } = await importRetailPrices(buildPriceCsv("12,5"));
@@ -67,6 +73,11 @@ test("reads a formula's result of 12500.000000001 as 12500", async () => {
 
 const INVALID_FILES = [
     ["a fraction that the cell's format hides", buildPriceWorkbook(12_500.4), /whole numbers/],
+    [
+        "the number 12 shown as 12.000",
+        buildPriceWorkbook(12, "0.000"),
+        /shows “12.000” but holds 12/,
+    ],
     ["a negative price", buildPriceWorkbook(-1), /at least 0/],
     ["a price above the form's limit", buildPriceCsv("100.000.001"), /can be at most/],
     ["an empty price", buildPriceCsv(""), /^Price is required/],

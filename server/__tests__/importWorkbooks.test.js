@@ -178,3 +178,11 @@ for (const [description, bookType] of Object.entries(LEGACY_BOOK_TYPES)) {
         assert.equal(products[0].sku, "0017");
     });
 }
+
+test("reads an HTML table that follows a heading", async () => {
+    const rowsHtml = TEA_SHEET.map(cells => `<tr><td>${cells.join("</td><td>")}</td></tr>`);
+
+    const { products } = await importProducts(`<h2>Barang</h2><table>${rowsHtml.join("")}</table>`);
+
+    assert.equal(products[0].sku, "TM-350");
+});

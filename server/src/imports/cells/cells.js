@@ -1,5 +1,5 @@
-// A cell is `{ text }`. A workbook's numeric cell also has `number`, and a cell that no field can
-// use has the reason as `error`.
+// A cell is `{ text }`. A workbook's numeric cell also has `number` and `format`, and a cell that no
+// field can use has the reason as `error`.
 
 export const MAX_COLUMN_COUNT = 256;
 

@@ -1,3 +1,4 @@
+import { SSF } from "@e965/xlsx";
 import { parseAmount } from "@sambang/domain/typedNumbers";
 import Big from "big.js";
 import { CellError, quoteText } from "./CellError.js";
@@ -18,12 +19,26 @@ const parseWholeNumber = text => {
         : parseAmount(text.normalize("NFKC"));
 };
 
+/** An English-language spreadsheet stores a typed "12.000" as 12, and may still show "12.000". */
+const assertDisplayedAmountMatches = ({ number, format }) => {
+    const displayedText = SSF.format(format, number).trim();
+    if (parseAmount(displayedText) > number) {
+        throw new CellError(
+            `The cell shows ${quoteText(displayedText)} but holds ${number}. ` +
+                "Type the amount without separators",
+        );
+    }
+};
+
 export const parseAmountCell = cell => {
     const amount = cell.number ?? parseWholeNumber(cell.text);
     if (!Number.isInteger(amount)) {
         throw new CellError(
             `${quoteText(cell.text)} is not valid: rupiah amounts are whole numbers, such as 12.500`,
         );
+    }
+    if (cell.format) {
+        assertDisplayedAmountMatches(cell);
     }
     return amount;
 };

@@ -6,7 +6,7 @@ export const createFileError = message => createFieldError("file", message);
 
 export const createUnreadableFileError = () =>
     createFileError(
-        "This file cannot be read as a spreadsheet. Save it as XLSX or CSV, without a password.",
+        "This file cannot be read as a spreadsheet. Save it as XLSX or CSV UTF-8, without a password.",
     );
 
 export const createTooManyRowsError = () =>

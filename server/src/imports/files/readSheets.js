@@ -1,32 +1,24 @@
 import { ApiError } from "@sambang/domain/errors";
-import chardet from "chardet";
-import iconv from "iconv-lite";
 import { filetypeextension } from "magic-bytes.js";
-import { assertUnpackedSize } from "./assertUnpackedSize.js";
+import { assertArchiveWithinLimits } from "./assertArchiveWithinLimits.js";
+import { decodeText } from "./decodeText.js";
 import { createFileError, createUnreadableFileError } from "./fileErrors.js";
 import { readCsvRows } from "./readCsvRows.js";
-import { readWorkbookSheets } from "./readWorkbookSheets.js";
+import { isMarkupWorkbook, readWorkbookSheets } from "./readWorkbookSheets.js";
 
 const SIGNATURE_LENGTH = 100;
-
-// Many accounting programs export an HTML or XML table under the extension .xls.
-const MARKUP_PATTERN = /^\s*<(\?xml|!doctype|html|head|meta|style|table)\b/i;
-const BINARY_PATTERN = /^%PDF-|\0\0/;
 
 const parseFile = async (bytes, columnNames) => {
     const extensions = filetypeextension(bytes.subarray(0, SIGNATURE_LENGTH));
     if (extensions.includes("zip")) {
-        await assertUnpackedSize(bytes);
+        await assertArchiveWithinLimits(bytes);
         return readWorkbookSheets(bytes, "buffer");
     }
     if (extensions.includes("xls")) {
         return readWorkbookSheets(bytes, "buffer");
     }
-    const text = iconv.decode(bytes, chardet.detect(bytes));
-    if (BINARY_PATTERN.test(text)) {
-        throw createUnreadableFileError();
-    }
-    if (MARKUP_PATTERN.test(text)) {
+    const text = decodeText(bytes);
+    if (isMarkupWorkbook(text)) {
         return readWorkbookSheets(text.trimStart(), "string");
     }
     return [{ name: null, rows: readCsvRows(text, columnNames) }];
@@ -38,7 +30,7 @@ const parseFile = async (bytes, columnNames) => {
  */
 export const readSheets = async (bytes, columnNames) => {
     const sheets = await parseFile(bytes, columnNames).catch(error => {
-        // The libraries throw a plain Error for a damaged or encrypted file.
+        // The libraries throw a plain Error for a binary, damaged or encrypted file.
         throw error instanceof ApiError ? error : createUnreadableFileError();
     });
     const filledSheets = sheets.filter(sheet => sheet.rows.length > 0);

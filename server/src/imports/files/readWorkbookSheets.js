@@ -31,7 +31,7 @@ const convertNumberCell = ({ v: value, z: format = "General" }) => {
         return { text: `${new Big(number).times(100)}%` };
     }
     const isCode = Number.isInteger(number) && CODE_FORMAT_PATTERN.test(format);
-    return { text: isCode ? SSF.format(format, number).trim() : String(number), number };
+    return { text: isCode ? SSF.format(format, number).trim() : String(number), number, format };
 };
 
 // SheetJS names a cell's type `t`, its value `v`, its formula `f` and its number format `z`.
@@ -61,6 +61,12 @@ const readRows = ({ "!data": grid = [], "!merges": merges = [] }) => {
         const cellCount = cells.findLastIndex(isFilledCell) + 1;
         return cellCount === 0 ? [] : { number: rowIndex + 1, cells: cells.slice(0, cellCount) };
     });
+};
+
+/** Many accounting programs export an HTML or XML table under the extension .xls. */
+export const isMarkupWorkbook = text => {
+    const { bookType, SheetNames } = read(text, { type: "string", sheetRows: 1 });
+    return ["html", "xlml"].includes(bookType) && SheetNames.length > 0;
 };
 
 /** Returns the visible sheets of `content`, whose `type` is "buffer" or "string". */
