@@ -6,6 +6,7 @@ import {
     codeField,
     createTextField,
     idField,
+    limitArrayLength,
     nameField,
     numberField,
 } from "./fields.js";
@@ -40,8 +41,11 @@ export const customerCreateSchema = customerUpdateSchema.fork(
     field => field.required(),
 );
 
+// Without abortEarly, unique() compares every pair of the invalid ids that are objects.
+const customerIdsSchema = Joi.array().items(idField).min(1).unique().prefs({ abortEarly: true });
+
 export const customerBulkUpdateSchema = Joi.object({
-    ids: Joi.array().items(idField).min(1).max(MAX_BULK_CUSTOMER_IDS).unique().required(),
+    ids: limitArrayLength(customerIdsSchema, MAX_BULK_CUSTOMER_IDS).required(),
     salesperson_id: customerFields.salesperson_id,
     visit_day: customerFields.visit_day,
     price_list_id: customerFields.price_list_id,

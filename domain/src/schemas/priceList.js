@@ -1,5 +1,12 @@
 import Joi from "joi";
-import { booleanField, idField, nameField, numberField, unitPriceField } from "./fields.js";
+import {
+    booleanField,
+    idField,
+    limitArrayLength,
+    nameField,
+    numberField,
+    unitPriceField,
+} from "./fields.js";
 
 export const MAX_PRICE_ITEMS_PER_UPDATE = 10_000;
 
@@ -19,10 +26,12 @@ const priceItemSchema = Joi.object({
     unit_price: unitPriceField.allow(null).required(),
 });
 
+// Without abortEarly, unique() compares every pair of the invalid ids that are objects.
+const priceItemsSchema = Joi.array()
+    .items(priceItemSchema)
+    .unique("product_id")
+    .prefs({ abortEarly: true });
+
 export const priceItemsUpdateSchema = Joi.object({
-    items: Joi.array()
-        .items(priceItemSchema)
-        .max(MAX_PRICE_ITEMS_PER_UPDATE)
-        .unique("product_id")
-        .required(),
+    items: limitArrayLength(priceItemsSchema, MAX_PRICE_ITEMS_PER_UPDATE).required(),
 });
