@@ -1,5 +1,6 @@
 import closeWithGrace from "close-with-grace";
 import { runCommand } from "./commands/runCommand.js";
+import { CONSOLE_NOT_BUILT_MESSAGE, isConsoleBuilt } from "./http/consolePages.js";
 import { readSettings } from "./settings.js";
 import { startServer } from "./startServer.js";
 
@@ -14,4 +15,8 @@ await runCommand(async () => {
         await server.stop();
     });
     console.log(`Sambang is listening on ${server.url}`);
+    // Only a warning, because phones can sync without the console.
+    if (!isConsoleBuilt()) {
+        console.warn(CONSOLE_NOT_BUILT_MESSAGE);
+    }
 });

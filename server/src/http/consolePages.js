@@ -1,12 +1,21 @@
+import { existsSync } from "node:fs";
 import path from "node:path";
 import fastifyStatic from "@fastify/static";
+import { ApiError, ErrorCode } from "@sambang/domain/errors";
 
-export const CONSOLE_DIRECTORY = path.join(import.meta.dirname, "../../../console/dist");
+const CONSOLE_DIRECTORY = path.join(import.meta.dirname, "../../../console/dist");
+const INDEX_FILE_NAME = "index.html";
 
-export const registerConsolePages = async app => {
+export const CONSOLE_NOT_BUILT_MESSAGE =
+    'The console is not built, so only the API is available. Run "npm run build" on the server.';
+
+export const isConsoleBuilt = (directory = CONSOLE_DIRECTORY) =>
+    existsSync(path.join(directory, INDEX_FILE_NAME));
+
+export const registerConsolePages = async (app, { directory = CONSOLE_DIRECTORY }) => {
     // Vite puts a content hash in the name of every file under assets/.
     await app.register(fastifyStatic, {
-        root: path.join(CONSOLE_DIRECTORY, "assets"),
+        root: path.join(directory, "assets"),
         prefix: "/console/assets/",
         immutable: true,
         maxAge: "1y",
@@ -15,7 +24,10 @@ export const registerConsolePages = async app => {
 
     app.get("/", (request, reply) => reply.redirect("/console/"));
     app.get("/console", (request, reply) => reply.redirect("/console/"));
-    app.get("/console/*", (request, reply) =>
-        reply.sendFile("index.html", CONSOLE_DIRECTORY, { cacheControl: false }),
-    );
+    app.get("/console/*", (request, reply) => {
+        if (!isConsoleBuilt(directory)) {
+            throw new ApiError(ErrorCode.NOT_FOUND, { message: CONSOLE_NOT_BUILT_MESSAGE });
+        }
+        return reply.sendFile(INDEX_FILE_NAME, directory, { cacheControl: false });
+    });
 };
