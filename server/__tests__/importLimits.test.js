@@ -101,6 +101,19 @@ for (const options of [
     });
 }
 
+for (const partNames of [
+    ["dry_run", "file"],
+    ["file", "dry_run"],
+]) {
+    test(`refuses an option sent as a form field, in the order ${partNames}`, async () => {
+        const parts = { dry_run: "true", file: new Blob(["sku,name,base_unit\nA,Teh,btl\n"]) };
+        const form = new FormData();
+        partNames.forEach(name => form.append(name, parts[name]));
+
+        await assert.rejects(adminClient.post("/admin/imports/products", form), { status: 422 });
+    });
+}
+
 test("refuses an upload without a session", async () => {
     await assert.rejects(importFile(createHttpClient(server.url), "products", "sku,name\n"), {
         status: 401,

@@ -2,12 +2,18 @@ import { createFieldError, ErrorCode } from "@sambang/domain/errors";
 
 const readFilePart = async (request, maxBytes) => {
     try {
-        // throwFileSizeLimit misses a limit that falls on a chunk boundary. `truncated` does not.
-        const part = await request.file({
-            limits: { fileSize: maxBytes, files: 1 },
+        const parts = request.files({
+            // An option sent as a form field, such as dry_run, must not be ignored.
+            limits: { fileSize: maxBytes, files: 1, fields: 0 },
+            // This check misses a limit that falls on a chunk boundary. `truncated` does not.
             throwFileSizeLimit: false,
         });
-        return part && { bytes: await part.toBuffer(), isTruncated: part.file.truncated };
+        let file;
+        // The loop runs to its end, which throws for a field or a second file.
+        for await (const part of parts) {
+            file = { bytes: await part.toBuffer(), isTruncated: part.file.truncated };
+        }
+        return file;
     } catch (error) {
         throw createFieldError("file", `The upload could not be read: ${error.message}`);
     }
