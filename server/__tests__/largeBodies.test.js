@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { buildOrder } from "@sambang/dev/testing/builders";
 import { createCompanyWithPhone } from "@sambang/dev/testing/testCompany";
 import { startTestServer } from "@sambang/dev/testing/testServer";
 import { MAX_BULK_CUSTOMER_IDS } from "@sambang/domain/schemas/customer";
+import { MAX_PRICE_ITEMS_PER_UPDATE } from "@sambang/domain/schemas/priceList";
+import { MAX_BODY_BYTES } from "../src/http/bodyLimits.js";
 
 const server = await startTestServer();
 const { adminClient, phoneClient, priceList, customer, product } = await createCompanyWithPhone(
@@ -43,4 +46,19 @@ test("stops at the first of many invalid customer ids", async () => {
 
 test("stops at the first error of a price item with 90,000 unknown keys", async () => {
     assertRefusedAtField(await sendPriceItems([buildUnknownKeys(90_000)]), "items.0.product_id");
+});
+
+test("refuses a JSON body above 256 KB", async () => {
+    await assert.rejects(adminClient.createProduct({ name: "x".repeat(MAX_BODY_BYTES) }), {
+        code: "PAYLOAD_TOO_LARGE",
+    });
+});
+
+test("accepts 10,000 price items, which are above that size", async () => {
+    const items = Array.from({ length: MAX_PRICE_ITEMS_PER_UPDATE }, () => ({
+        product_id: randomUUID(),
+        unit_price: null,
+    }));
+
+    assert.equal((await sendPriceItems(items)).status, 200);
 });

@@ -4,6 +4,7 @@ import Fastify from "fastify";
 import { registerAdminApi } from "./adminApi.js";
 import { registerPublicAdImageRoutes } from "./ads/adImageRoutes.js";
 import { createSignInLimiter } from "./auth/rateLimits.js";
+import { MAX_BODY_BYTES } from "./http/bodyLimits.js";
 import { registerConsolePages } from "./http/consolePages.js";
 import { handleError, handleMalformedHttp, handleUnknownRoute } from "./http/errorHandlers.js";
 import { registerHealthRoutes } from "./http/healthRoutes.js";
@@ -17,6 +18,7 @@ export const buildApp = async ({ database, settings }) => {
         // A PostgreSQL error's `detail` repeats the values of the failing row.
         logger: { level: settings.logLevel, redact: ["err.detail"] },
         trustProxy: settings.trustedProxies,
+        bodyLimit: MAX_BODY_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
         frameworkErrors: handleError,
         clientErrorHandler: handleMalformedHttp,

@@ -41,12 +41,14 @@ export const customerCreateSchema = customerUpdateSchema.fork(
     field => field.required(),
 );
 
-// Without abortEarly, unique() compares every pair of the invalid ids that are objects.
-const customerIdsSchema = Joi.array().items(idField).min(1).unique().prefs({ abortEarly: true });
+const customerIdsSchema = Joi.array().items(idField).min(1).unique();
 
+// Listing every error of a large body would block the server, so this stops at the first.
 export const customerBulkUpdateSchema = Joi.object({
     ids: limitArrayLength(customerIdsSchema, MAX_BULK_CUSTOMER_IDS).required(),
     salesperson_id: customerFields.salesperson_id,
     visit_day: customerFields.visit_day,
     price_list_id: customerFields.price_list_id,
-}).or("salesperson_id", "visit_day", "price_list_id");
+})
+    .or("salesperson_id", "visit_day", "price_list_id")
+    .prefs({ abortEarly: true });

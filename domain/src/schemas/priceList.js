@@ -26,12 +26,9 @@ const priceItemSchema = Joi.object({
     unit_price: unitPriceField.allow(null).required(),
 });
 
-// Without abortEarly, unique() compares every pair of the invalid ids that are objects.
-const priceItemsSchema = Joi.array()
-    .items(priceItemSchema)
-    .unique("product_id")
-    .prefs({ abortEarly: true });
+const priceItemsSchema = Joi.array().items(priceItemSchema).unique("product_id");
 
+// Listing every error of a large body would block the server, so this stops at the first.
 export const priceItemsUpdateSchema = Joi.object({
     items: limitArrayLength(priceItemsSchema, MAX_PRICE_ITEMS_PER_UPDATE).required(),
-});
+}).prefs({ abortEarly: true });

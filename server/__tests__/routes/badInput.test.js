@@ -99,11 +99,3 @@ for (const [route, buildRequest] of Object.entries(ALL_ROUTES)) {
         }
     });
 }
-
-test("refuses a JSON body above 1 MB", async () => {
-    const { adminClient } = await createRouteFixture(server.url);
-
-    await assert.rejects(adminClient.createProduct({ name: "x".repeat(1024 * 1024) }), {
-        code: "PAYLOAD_TOO_LARGE",
-    });
-});

@@ -7,6 +7,7 @@ import {
 import { idField } from "@sambang/domain/schemas/fields";
 import { parseInput } from "@sambang/domain/validation";
 import Joi from "joi";
+import { MAX_BULK_BODY_BYTES } from "../http/bodyLimits.js";
 import { changeMasterData } from "../http/changeMasterData.js";
 import { createSortedListSchema, parseIdParameter } from "../http/requestInput.js";
 import {
@@ -37,7 +38,7 @@ export const registerCustomerRoutes = async app => {
         return changeMasterData(request, change => insertCustomer(change, values));
     });
 
-    app.patch("/customers", async request => {
+    app.patch("/customers", { bodyLimit: MAX_BULK_BODY_BYTES }, async request => {
         const { ids, ...values } = parseInput(customerBulkUpdateSchema, request.body);
         return changeMasterData(request, change => updateCustomers(change, ids, values));
     });
