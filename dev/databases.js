@@ -18,7 +18,7 @@ export const buildDatabaseUrl = name => {
     return url.href;
 };
 
-export const runMaintenanceStatement = async statement => {
+const runMaintenanceStatement = async statement => {
     const database = await connectDatabase(buildDatabaseUrl("postgres"));
     try {
         await database.query(statement);
@@ -27,7 +27,7 @@ export const runMaintenanceStatement = async statement => {
     }
 };
 
-export const createDatabase = async name => {
+const createDatabase = async name => {
     try {
         await runMaintenanceStatement(
             `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,

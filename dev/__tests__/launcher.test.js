@@ -1,21 +1,20 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { connectDatabase } from "@sambang/server/database/connectDatabase";
+import waitUntil from "p-wait-for";
 import { createTemporaryDatabase } from "../databases.js";
 import { DEMO_DISTRIBUTOR_CODE, DEMO_OWNER_EMAIL, DEMO_PASSWORD, DEMO_PIN } from "../logins.js";
 import { registerDistributor, signInAdmin } from "../testing/adminClient.js";
 import { spawnLauncher } from "../testing/launcherProcess.js";
 import { startTestServer } from "../testing/testServer.js";
 
+const DEMO_LOAD_TIMEOUT_MS = 5 * 60_000;
+
 const fetchText = async url => (await fetch(url)).text();
 
 // Rows of the open transaction are invisible to other connections, but they grow the table's file.
-const waitUntilOrdersAreWritten = async database => {
-    const statement = "SELECT WHERE pg_relation_size('orders') > 0";
-    while ((await database.query(statement)).rowCount === 0) {
-        await database.query("SELECT pg_sleep(0.05)");
-    }
-};
+const hasWrittenOrders = async database =>
+    (await database.query("SELECT WHERE pg_relation_size('orders') > 0")).rowCount > 0;
 
 test("on a database that does not exist yet", async testContext => {
     const database = await createTemporaryDatabase();
@@ -64,7 +63,7 @@ test("leaves no part of the demo when it is killed during the load", async testC
     testContext.after(drop);
     const launcher = spawnLauncher(testContext, databaseUrl);
     await launcher.waitForOutput("Loading the demo data");
-    await waitUntilOrdersAreWritten(database);
+    await waitUntil(() => hasWrittenOrders(database), { timeout: DEMO_LOAD_TIMEOUT_MS });
 
     await launcher.stop("SIGKILL");
 

@@ -4,7 +4,7 @@ import { copyStoredOrder } from "@sambang/dev/testing/bulkOrders";
 import { listReferences, parseCsvRows } from "@sambang/dev/testing/exportFiles";
 import { createOrderCompany } from "@sambang/dev/testing/orderCompany";
 import { startTestServer } from "@sambang/dev/testing/testServer";
-import pWaitFor from "p-wait-for";
+import waitUntil from "p-wait-for";
 import { runTransaction } from "../src/database/transactions.js";
 
 const server = await startTestServer();
@@ -23,7 +23,7 @@ const countBlockedQueries = async () => {
 };
 
 const waitForBlockedQueries = expectedCount =>
-    pWaitFor(async () => (await countBlockedQueries()) === expectedCount, { timeout: 30_000 });
+    waitUntil(async () => (await countBlockedQueries()) === expectedCount, { timeout: 30_000 });
 
 /** Queues `requests` behind a lock on `order`, releases it, and returns their promises. */
 const raceForOrder = (order, requests) =>

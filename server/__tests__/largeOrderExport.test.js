@@ -6,7 +6,7 @@ import { createOrderCompany } from "@sambang/dev/testing/orderCompany";
 import { startTestServer } from "@sambang/dev/testing/testServer";
 import { MAX_XLSX_ROWS } from "@sambang/domain/downloadLimits";
 import { MAX_NOTE_LENGTH } from "@sambang/domain/limits";
-import pWaitFor from "p-wait-for";
+import waitUntil from "p-wait-for";
 
 const LINES_PER_ORDER = 10;
 
@@ -34,7 +34,7 @@ const startLargeDownload = (encoding = "identity") =>
     });
 
 const waitForIdlePool = () =>
-    pWaitFor(() => server.database.idleCount === server.database.totalCount, { timeout: 30_000 });
+    waitUntil(() => server.database.idleCount === server.database.totalCount, { timeout: 30_000 });
 
 /** Makes every export query fail until the end of `testContext`. */
 const hideOrderLinesTable = async testContext => {

@@ -1,23 +1,19 @@
 import assert from "node:assert/strict";
-import { execFile } from "node:child_process";
 import { test } from "node:test";
-import { promisify } from "node:util";
 import { OTHER_PASSWORD } from "@sambang/dev/logins";
 import { registerDistributor, signInAdmin } from "@sambang/dev/testing/adminClient";
+import { runOperatorCommand } from "@sambang/dev/testing/operatorCommands";
 import { startTestServer } from "@sambang/dev/testing/testServer";
 
 const server = await startTestServer();
 
-const REPOSITORY_URL = new URL("../../", import.meta.url);
 const LOCKOUT_FAILURE_COUNT = 5;
 
 /** Runs `npm run reset-password`, and returns the password that it prints. */
 const runResetCommand = async (...commandArguments) => {
-    const { stdout } = await promisify(execFile)(
-        "npm",
-        ["run", "--silent", "reset-password", "--", ...commandArguments],
-        { cwd: REPOSITORY_URL, env: { ...process.env, DATABASE_URL: server.databaseUrl } },
-    );
+    const { stdout } = await runOperatorCommand("reset-password", commandArguments, {
+        DATABASE_URL: server.databaseUrl,
+    });
     return stdout.match(/^New password for \S+: (\S+)$/m)[1];
 };
 

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { buildOrder } from "@sambang/dev/testing/builders";
+import { addPricedProducts } from "@sambang/dev/testing/directChanges";
 import { createCompanyWithPhone } from "@sambang/dev/testing/testCompany";
 import { startTestServer } from "@sambang/dev/testing/testServer";
 import { runMasterDataChange } from "../src/database/transactions.js";
@@ -14,16 +15,6 @@ const pullChangedRows = async (phoneClient, entity, makeChange) => {
     await makeChange();
     return (await phoneClient.pullEntity(entity, { since: next_since ?? "" })).rows;
 };
-
-const insertProducts = (distributorId, productCount) =>
-    runMasterDataChange(server.database, distributorId, ({ transaction, updated_at }) =>
-        transaction.query(
-            `INSERT INTO products
-                (distributor_id, sku, name, category, base_unit, units_per_large, tax_rate, updated_at)
-            SELECT $1, number, number, '', 'pcs', 1, 0, $2 FROM generate_series(1, $3) AS number`,
-            [distributorId, updated_at, productCount],
-        ),
-    );
 
 test("sends a product with the fields that the console saved", async () => {
     const { phoneClient, product } = await createCompanyWithPhone(server.url);
@@ -52,8 +43,8 @@ test("repeats since on an empty page", async () => {
 });
 
 test("pages through rows that share one timestamp", async () => {
-    const { adminClient, phoneClient } = await createCompanyWithPhone(server.url);
-    await insertProducts(adminClient.distributor.id, 2499);
+    const { phoneClient, ...company } = await createCompanyWithPhone(server.url);
+    await addPricedProducts(server.database, company, 2499);
 
     const firstPage = await phoneClient.pullEntity("products");
     const lastPage = await phoneClient.pullEntity("products", {

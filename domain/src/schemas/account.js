@@ -7,7 +7,7 @@ const MAX_TIME_ZONE_LENGTH = 64;
 
 export const DEFAULT_TIME_ZONE = "Asia/Jakarta";
 
-export const emailField = createTextField(MAX_EMAIL_LENGTH)
+const emailField = createTextField(MAX_EMAIL_LENGTH)
     .lowercase()
     .email({ tlds: false })
     .label("Email");

@@ -122,7 +122,7 @@ export const OWNER_ROUTES = {
     "DELETE /admin/staff/:id": ({ staffClient }) => ({ id: staffClient.admin.id }),
 };
 
-export const STAFF_ROUTES = {
+const STAFF_ROUTES = {
     "GET /admin/session": () => ({}),
     "PUT /admin/password": () => ({
         body: { current_password: DEMO_PASSWORD, new_password: DEMO_PASSWORD },

@@ -26,6 +26,10 @@ export const CUSTOMER_SORT_EXPRESSIONS = {
     credit_limit: sql`credit_limit`,
 };
 
+/** The expression of `customers_search_idx`. */
+export const CUSTOMER_SEARCH_TEXT = sql`
+    customers.code || ' ' || customers.name || ' ' || customers.address`;
+
 /** The filter value that selects customers without a salesperson or without a visit day. */
 export const NULL_FILTER_VALUE = "none";
 
@@ -45,7 +49,7 @@ export const listCustomers = (database, distributorId, query) =>
             ${buildFilter(query.price_list_id, sql`price_list_id = ${query.price_list_id}`)}
             ${buildNullableFilter(sql`salesperson_id`, query.salesperson_id)}
             ${buildNullableFilter(sql`visit_day`, query.visit_day)}
-            ${buildSearchFilter(sql`code || ' ' || name || ' ' || address`, query.search)}`,
+            ${buildSearchFilter(CUSTOMER_SEARCH_TEXT, query.search)}`,
         orderBy: buildOrderBy(CUSTOMER_SORT_EXPRESSIONS, query),
     });
 

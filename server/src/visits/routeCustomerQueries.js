@@ -1,8 +1,9 @@
 import dayjs from "dayjs";
 import sql from "sql-template-tag";
+import { CUSTOMER_SEARCH_TEXT } from "../customers/customerQueries.js";
 import { queryPage, queryRow, queryRows } from "../database/queries.js";
 import { buildFilter, buildSearchFilter } from "../database/sqlFragments.js";
-import { buildVisitCondition, CUSTOMER_SEARCH_TEXT } from "./visitQueries.js";
+import { buildVisitCondition } from "./visitQueries.js";
 
 const DAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 

@@ -1,6 +1,7 @@
 import { VisitResult } from "@sambang/domain/visitResults";
 import { NO_ORDER_REASONS } from "@sambang/domain/visits";
 import sql from "sql-template-tag";
+import { CUSTOMER_SEARCH_TEXT } from "../customers/customerQueries.js";
 import { queryPage, queryRows } from "../database/queries.js";
 import { buildDateRangeFilter, buildFilter, buildSearchFilter } from "../database/sqlFragments.js";
 import { IS_COUNTED_ORDER } from "../orders/orderFilters.js";
@@ -26,10 +27,6 @@ const VISIT_ORDERS = sql`(
         FROM orders WHERE ${IS_ORDER_OF_VISIT} ORDER BY ordered_at
     ) AS visit_order
 )`;
-
-/** The expression of `customers_search_idx`. */
-export const CUSTOMER_SEARCH_TEXT = sql`
-    customers.code || ' ' || customers.name || ' ' || customers.address`;
 
 /** Builds the WHERE condition on `visits` for the dates, salesperson and customer search. */
 export const buildVisitCondition = (distributor, { from, to, salesperson_id, search }) => {

@@ -66,3 +66,6 @@ export const parseBooleanCell = cell => {
     }
     return TRUE_WORDS.includes(keyword);
 };
+
+/** Returns undefined for an empty cell, which leaves `active` as it is. */
+export const parseActiveCell = cell => (isFilledCell(cell) ? parseBooleanCell(cell) : undefined);

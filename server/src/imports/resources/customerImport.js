@@ -1,11 +1,11 @@
 import { IMPORT_FIELD_LABELS } from "@sambang/domain/imports";
 import { CUSTOMER_DEFAULTS, customerFields } from "@sambang/domain/schemas/customer";
 import { CellError, quoteText } from "../cells/CellError.js";
-import { isFilledCell, normalizeKey } from "../cells/cells.js";
+import { normalizeKey } from "../cells/cells.js";
 import { parseAmountCell } from "../cells/numberParsers.js";
 import {
     hasValue,
-    parseBooleanCell,
+    parseActiveCell,
     parseCodeCell,
     parseTextCell,
     parseVisitDayCell,
@@ -101,7 +101,7 @@ const planCustomerImport = async (database, distributorId, table, options) => {
             credit_limit: cell => (hasValue(cell) ? parseAmountCell(cell) : null),
             visit_day: cell => (hasValue(cell) ? parseVisitDayCell(cell) : null),
             salesperson_code: createSalespersonParser(salespeople),
-            active: cell => (isFilledCell(cell) ? parseBooleanCell(cell) : undefined),
+            active: parseActiveCell,
         },
         checkRecord: createActivePriceListCheck(priceLists),
     });

@@ -4,7 +4,7 @@ import { PRODUCT_DEFAULTS, productFields } from "@sambang/domain/schemas/product
 import { CellError } from "../cells/CellError.js";
 import { isDashCell, isFilledCell } from "../cells/cells.js";
 import { parseCountCell, parseTaxRateCell } from "../cells/numberParsers.js";
-import { hasValue, parseBooleanCell, parseTextCell } from "../cells/textParsers.js";
+import { hasValue, parseActiveCell, parseTextCell } from "../cells/textParsers.js";
 import { listAllProducts } from "../importQueries.js";
 import { PRODUCT_COLUMN_NAMES } from "../layout/columnNames.js";
 import { findColumnQuestions } from "../layout/findColumnQuestions.js";
@@ -57,7 +57,7 @@ const PRODUCT_RULES = {
         large_unit: cell => parseTextCell(cell) || null,
         units_per_large: parseUnitsPerLargeCell,
         tax_rate: parseOptionalTaxRateCell,
-        active: cell => (isFilledCell(cell) ? parseBooleanCell(cell) : undefined),
+        active: parseActiveCell,
     },
     checkRecord: checkLargeUnit,
 };
