@@ -51,13 +51,12 @@ export const OrderEntryScreen = ({ navigation }) => {
             subtitle={priceList && `${priceList.name} prices`}
             hasBackButton
             headerAction={
-                hasLines && (
-                    <Button
-                        label={isDraftOrder(order) ? "Save as Draft" : "Save"}
-                        variant="inverseText"
-                        onPress={saveAndLeave}
-                    />
-                )
+                <Button
+                    label={isDraftOrder(order) ? "Save as Draft" : "Save"}
+                    variant="inverseText"
+                    isDisabled={!hasLines}
+                    onPress={saveAndLeave}
+                />
             }
             footer={<OrderFooter onSubmit={submitOrder} />}
         >
