@@ -112,7 +112,8 @@ describe("the line sheet", () => {
     test.each([
         ["101", "Discount can be at most 100"],
         ["2,555", "Discount can have at most 2 decimals"],
-        ["-5", "Discount must be a number from 0 to 100"],
+        ["-5", "Discount must be at least 0"],
+        ["1,2,3", "Discount must be a number from 0 to 100"],
     ])("stays open with an error for a discount of %s", async (text, expectedMessage) => {
         await fillField("Discount in percent", text);
 

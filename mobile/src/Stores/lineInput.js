@@ -2,12 +2,12 @@ import { formatNumber } from "@sambang/domain/formats";
 import { MAX_QTY_BASE } from "@sambang/domain/limits";
 import { calculateQtyBase, hasLargeUnit, splitQtyBase } from "@sambang/domain/quantities";
 import { discountPctField } from "@sambang/domain/schemas/fields";
+import { parseDecimal } from "@sambang/domain/typedNumbers";
 import { validateInput } from "@sambang/domain/validation";
 
 // In this module, `unitTexts` is `{ largeUnitText, baseUnitText }`: the two fields as typed.
 
 const COUNT_PATTERN = /^\d*$/;
-const DECIMAL_PATTERN = /^\d*[.,]?\d*$/;
 
 /** Returns the units that `product` is ordered in, largest first. `field` is a key of `unitTexts`. */
 export const listOrderUnits = product => {
@@ -41,12 +41,13 @@ export const parseQuantity = ({ base_unit, units_per_large }, { largeUnitText, b
     return { qty_base };
 };
 
-/** Returns `{ discount_pct }` or `{ error }`. The decimal key types "," or "." by the phone's locale. */
+/** Returns `{ discount_pct }` or `{ error }`. An empty `text` means no discount. */
 export const parseDiscount = text => {
-    if (!DECIMAL_PATTERN.test(text)) {
+    const discount_pct = text === "" ? 0 : parseDecimal(text);
+    if (Number.isNaN(discount_pct)) {
         return { error: "Discount must be a number from 0 to 100" };
     }
-    const { value, fields } = validateInput(discountPctField, Number(`0${text.replace(",", ".")}`));
+    const { value, fields } = validateInput(discountPctField, discount_pct);
     return fields ? { error: Object.values(fields)[0] } : { discount_pct: value };
 };
 
