@@ -1,6 +1,6 @@
 import { listReferences, parseCsvRows } from "@sambang/dev/testing/exportFiles";
 import { expectAccessible } from "./support/accessibility.js";
-import { clickDialogButton, failRequests, getRow } from "./support/actions.js";
+import { clickDialogButton, dropResponse, failRequests, getRow } from "./support/actions.js";
 import { expect } from "./support/fixtures.js";
 import { captureDownload, downloadFromMenu, getOrderLinks, test } from "./support/orderFixtures.js";
 
@@ -17,11 +17,6 @@ const downloadFromDialog = (page, buttonName = "Export") =>
 
 const expectFileOrders = (file, orders) =>
     expect(listReferences(parseCsvRows(file.bytes))).toEqual(listReferences(orders));
-
-const dropResponse = async route => {
-    await route.fetch();
-    await route.abort();
-};
 
 test("Acceptance check 11: the CSV has one row per line with order number, customer code, SKU, qty and line total", async ({
     page,

@@ -13,8 +13,10 @@ export const fillFields = async (scope, textsByLabel) => {
     }
 };
 
+export const getSelect = (page, label) => page.getByRole("combobox", { name: label, exact: true });
+
 export const chooseOption = async (page, selectLabel, optionLabel) => {
-    await page.getByRole("combobox", { name: selectLabel, exact: true }).click();
+    await getSelect(page, selectLabel).click();
     await page.getByRole("option", { name: optionLabel }).click();
 };
 
@@ -34,4 +36,10 @@ export const failRequests = async (page, pathname) => {
         route.fulfill({ status, json: { code: ErrorCode.INTERNAL_ERROR, message } }),
     );
     return () => page.unroute(matchesUrl);
+};
+
+/** A route handler that lets the server process the request, and then fails the connection. */
+export const dropResponse = async route => {
+    await route.fetch();
+    await route.abort();
 };

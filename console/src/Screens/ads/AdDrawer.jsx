@@ -4,7 +4,6 @@ import {
     MAX_AD_TEXT_LENGTH,
     MAX_AD_TITLE_LENGTH,
 } from "@sambang/domain/schemas/ad";
-import { useQueryClient } from "@tanstack/react-query";
 import dayjs from "dayjs";
 import { useRef } from "react";
 import { api } from "../../Api/client.js";
@@ -47,7 +46,6 @@ const saveImage = async (ad, image) => {
 };
 
 export const AdDrawer = ({ ad = {}, onClose }) => {
-    const queryClient = useQueryClient();
     const { getToday } = useDates();
     // When the image upload fails after the ad was created, the next save must not create another.
     const savedAdRef = useRef(ad);
@@ -57,7 +55,6 @@ export const AdDrawer = ({ ad = {}, onClose }) => {
         try {
             await saveImage(savedAdRef.current, image);
         } catch (cause) {
-            await queryClient.invalidateQueries();
             throw new Error(`The ad was saved, but its image was not. ${cause.message}`, { cause });
         }
     };

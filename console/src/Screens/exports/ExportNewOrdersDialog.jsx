@@ -1,7 +1,7 @@
 import { Button, Group, Paper, Text } from "@mantine/core";
 import { mdiDownload } from "@mdi/js";
 import { formatCount, formatMoney } from "@sambang/domain/formats";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { createExportBatch, downloadExportBatch } from "../../Api/exportBatches.js";
 import { Dialog } from "../../Components/Dialog.jsx";
@@ -28,7 +28,6 @@ const BatchTotals = ({ batch }) => (
 
 /** `query` reads `/export-batches/next`. */
 export const ExportNewOrdersDialog = ({ query, onClose }) => {
-    const queryClient = useQueryClient();
     const [fileFormat, setFormatLabel] = useRememberedFormat();
     // Once the batch exists, a retry only downloads it.
     const [createdBatch, setCreatedBatch] = useState(null);
@@ -45,8 +44,6 @@ export const ExportNewOrdersDialog = ({ query, onClose }) => {
             showToast(`${formatCount(batch.order_count, "order")} exported`);
             onClose();
         },
-        // The server may have created the batch although its response was lost.
-        onError: () => queryClient.invalidateQueries(),
     });
 
     const actions = (
