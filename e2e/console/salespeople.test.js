@@ -4,6 +4,7 @@ import { expectAccessible } from "./support/accessibility.js";
 import {
     chooseRowAction,
     clickDialogButton,
+    failRequests,
     fillFields,
     getBodyRows,
     getRow,
@@ -47,6 +48,24 @@ test("shows a typed PIN with both codes", async ({ page, company }) => {
         "S01",
         DEMO_PIN,
     ]);
+});
+
+test("keeps the PIN on screen when Enter is pressed again", async ({ page, company }) => {
+    await submitPin(page, company.salesperson, DEMO_PIN);
+    const dialog = page.getByRole("dialog", { name: "Activation codes" });
+    await expect(dialog.locator(":focus")).toBeAttached();
+
+    await page.keyboard.press("Enter");
+
+    await expect(dialog).toContainText(DEMO_PIN);
+});
+
+test("returns the focus to the row after the codes are shown", async ({ page, company }) => {
+    await submitPin(page, company.salesperson, DEMO_PIN);
+
+    await clickDialogButton(page, "Done");
+
+    await expect(page.getByRole("button", { name: "Actions for" })).toBeFocused();
 });
 
 test("refuses a PIN of five digits", async ({ page, company }) => {
@@ -132,6 +151,22 @@ test("shows the new PIN of a reset after the row has left the filter", async ({
     expect(await activateWithShownCodes(page, companyWithPhone.adminClient)).toMatchObject({
         code: "S01",
     });
+});
+
+test("keeps the device bound when the new PIN of a reset fails", async ({
+    page,
+    companyWithPhone,
+}) => {
+    const { phoneClient, salesperson } = companyWithPhone;
+    await failRequests(page, `/admin/salespeople/${salesperson.id}/pin`);
+    await page.goto("salespeople");
+    await chooseRowAction(page, salesperson.name, "Reset device");
+    await page.getByLabel("Also generate a new PIN").check();
+
+    await clickDialogButton(page, "Reset device");
+    await page.getByRole("alert").waitFor();
+
+    expect(await syncPhone(phoneClient)).toMatchObject({ status: 200 });
 });
 
 test("locks out the phone of a disabled salesperson", async ({ page, companyWithPhone }) => {

@@ -1,4 +1,4 @@
-import { Button, Group, Paper, Text } from "@mantine/core";
+import { Button, FocusTrap, Group, Paper, Text } from "@mantine/core";
 import { useClipboard } from "@mantine/hooks";
 import { mdiCheck, mdiContentCopy } from "@mdi/js";
 import { Dialog } from "../../Components/Dialog.jsx";
@@ -40,6 +40,8 @@ export const ActivationCodesDialog = ({ salesperson, pin, onClose }) => {
             closeOnClickOutside={false}
             onClose={onClose}
         >
+            {/* With the focus on a button, a repeated Enter would close the dialog and lose the PIN. */}
+            <FocusTrap.InitialFocus />
             <Text>They open Sambang on their phone and enter these three codes.</Text>
             <Paper component="dl" m={0} px="md" py="xs" bg="blue.0">
                 {codes.map(([label, code]) => (

@@ -9,8 +9,10 @@ export const DeviceResetDialog = ({ salesperson, onPinSaved, onClose }) => {
     const [shouldReplacePin, setShouldReplacePin] = useState(false);
 
     const resetDevice = async () => {
+        // The PIN changes first, so that a failure never leaves the old PIN able to bind a device.
+        const newPin = shouldReplacePin ? await savePin(salesperson, generatePin()) : null;
         await api.delete(`/salespeople/${salesperson.id}/device`);
-        return shouldReplacePin ? savePin(salesperson, generatePin()) : null;
+        return newPin;
     };
 
     return (
