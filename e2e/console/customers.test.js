@@ -7,6 +7,7 @@ import {
     fillFields,
     getBodyRows,
     getRow,
+    getSelect,
     getToast,
 } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
@@ -52,6 +53,16 @@ for (const text of ["12.500", "12,500"]) {
         expect(rows).toMatchObject([{ credit_limit: 12_500 }]);
     });
 }
+
+test("chooses a typed price list whose name is the start of another", async ({ page, company }) => {
+    await company.adminClient.createPriceList({ name: "Wholesale 2027" });
+    await fillNewCustomer(page);
+
+    await getSelect(page, "Price list").pressSequentially("wholesale");
+    await page.keyboard.press("Tab");
+
+    await expect(getSelect(page, "Price list")).toHaveValue("Wholesale");
+});
 
 test("refuses a fractional credit limit", async ({ page, company }) => {
     await page.goto("customers");
@@ -156,6 +167,21 @@ test.describe("selection", () => {
         await getToast(page, "60 customers updated").waitFor();
         const { rows } = await company.adminClient.get("/admin/salespeople");
         expect(rows).toMatchObject([{ customer_count: 60 }]);
+    });
+
+    test("keeps an earlier selection when it extends to every match", async ({ page, company }) => {
+        await Promise.all(
+            Array.from({ length: 55 }, () => addCustomer(company, { name: "Warung" })),
+        );
+        await page.goto("customers");
+        await page.getByLabel(`Select ${company.customer.name}`).check();
+        await page.getByRole("searchbox").fill("warung");
+        await page.getByText("1–50 of 55").waitFor();
+        await page.getByLabel("Select all on this page").check();
+
+        await page.getByRole("button", { name: "Select all 55" }).click();
+
+        await expect(page.getByText("56 customers selected")).toBeVisible();
     });
 
     test("has an accessible drawer", async ({ page, company }) => {

@@ -1,4 +1,11 @@
-import { chooseRowAction, clickDialogButton, failRequests, getRow } from "./support/actions.js";
+import {
+    chooseRowAction,
+    clickDialogButton,
+    dropResponse,
+    failRequests,
+    getRow,
+    getSelect,
+} from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
 
 const TYPED_NAME = "Toko Baru";
@@ -72,11 +79,22 @@ test("keeps a concurrent change to another field", async ({ page, company }) => 
     await expect(getRow(page, TYPED_NAME)).toContainText("Tuesday");
 });
 
-test("chooses the only matching option with Enter", async ({ page }) => {
-    const select = page.getByRole("combobox", { name: "Salesperson", exact: true });
+for (const key of ["Enter", "Tab"]) {
+    test(`chooses the only matching option with ${key}`, async ({ page }) => {
+        await getSelect(page, "Visit day").focus();
+        await page.keyboard.type("tue");
 
-    await select.click();
-    await page.keyboard.type("unas\n");
+        await page.keyboard.press(key);
 
-    await expect(select).toHaveValue("Unassigned");
+        await expect(getSelect(page, "Visit day")).toHaveValue("Tuesday");
+    });
+}
+
+test("lists a change whose response was lost", async ({ page, company }) => {
+    await page.route(`**/admin/customers/${company.customer.id}`, dropResponse);
+    await getNameInput(page).fill(TYPED_NAME);
+
+    await page.keyboard.press("Enter");
+
+    await expect(getRow(page, company.customer.code)).toContainText(TYPED_NAME);
 });

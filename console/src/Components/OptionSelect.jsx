@@ -3,6 +3,15 @@ import { useDisclosure } from "@mantine/hooks";
 import { mdiChevronDown } from "@mdi/js";
 import { Icon } from "./Icon.jsx";
 
+/** Returns the option whose label is `search`, or else the only one whose label contains it. */
+const findTypedOption = (options, search) => {
+    const matches = defaultOptionsFilter({ options, search, limit: Infinity });
+    if (matches.length === 1) {
+        return matches[0];
+    }
+    return matches.find(({ label }) => label.toLowerCase() === search.trim().toLowerCase());
+};
+
 /** Mantine's Select with string values. `emptyLabel` adds a first option whose value is "". */
 export const OptionSelect = ({
     data,
@@ -17,21 +26,24 @@ export const OptionSelect = ({
         emptyLabel ? [{ value: "", label: emptyLabel }, ...data] : data,
     );
 
-    // With no option highlighted, Enter would submit the form with the previous value.
-    const chooseOnlyMatch = event => {
-        if (event.key !== "Enter" || !isOpen) {
+    // Mantine discards typed text on Tab, and on Enter submits the form with the previous value.
+    const selectTypedOption = event => {
+        if (!isOpen || !["Enter", "Tab"].includes(event.key)) {
             return;
         }
-        event.preventDefault();
-        const matches = defaultOptionsFilter({ options, search: event.target.value, limit: 2 });
-        if (matches.length !== 1) {
+        if (event.key === "Enter") {
+            event.preventDefault();
+        }
+        const option = findTypedOption(options, event.target.value);
+        if (!option) {
             return;
         }
         dropdown.close();
-        if (matches[0].value !== value) {
-            onChange(matches[0].value);
+        if (option.value !== value) {
+            onChange(option.value);
         }
     };
+    const searchProps = { onKeyDown: selectTypedOption, onFocus: event => event.target.select() };
 
     return (
         <Select
@@ -47,8 +59,7 @@ export const OptionSelect = ({
             onDropdownOpen={dropdown.open}
             onDropdownClose={dropdown.close}
             onChange={onChange}
-            onKeyDown={chooseOnlyMatch}
-            onFocus={selectProps.searchable ? event => event.target.select() : undefined}
+            {...(selectProps.searchable && searchProps)}
             {...selectProps}
         />
     );

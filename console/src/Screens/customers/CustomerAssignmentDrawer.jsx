@@ -30,7 +30,7 @@ export const CustomerAssignmentDrawer = ({ ids, onSaved, onClose }) => {
             onSaved={onSaved}
             onClose={onClose}
         >
-            <CustomerAssignmentFields emptyLabel="Keep as it is" />
+            <CustomerAssignmentFields emptyLabel="Keep as it is" hasInitialFocus />
         </FormDrawer>
     );
 };

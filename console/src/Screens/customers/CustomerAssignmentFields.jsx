@@ -4,7 +4,7 @@ import { PriceListSelect } from "../../Components/PriceListSelect.jsx";
 import { SalespersonSelect } from "../../Components/SalespersonSelect.jsx";
 import { UNASSIGNED_OPTION, VISIT_DAY_OPTIONS } from "./customerOptions.js";
 
-export const CustomerAssignmentFields = ({ emptyLabel }) => (
+export const CustomerAssignmentFields = ({ emptyLabel, hasInitialFocus }) => (
     <>
         <ValueField
             component={SalespersonSelect}
@@ -12,6 +12,7 @@ export const CustomerAssignmentFields = ({ emptyLabel }) => (
             label="Salesperson"
             description="An unassigned customer appears on every phone."
             extraOptions={[UNASSIGNED_OPTION]}
+            data-autofocus={hasInitialFocus}
             emptyLabel={emptyLabel}
             isActiveOnly
         />
@@ -19,6 +20,7 @@ export const CustomerAssignmentFields = ({ emptyLabel }) => (
             component={OptionSelect}
             name="visit_day"
             label="Visit day"
+            searchable
             data={VISIT_DAY_OPTIONS}
             emptyLabel={emptyLabel}
         />

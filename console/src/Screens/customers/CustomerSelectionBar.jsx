@@ -19,13 +19,15 @@ export const CustomerSelectionBar = ({ selection, listPage, filters }) => {
     const isOverLimit = ids.length > MAX_BULK_CUSTOMER_IDS;
     const canSelectAll =
         visibleCount === rows.length &&
-        ids.length < total_count &&
+        rows.length < total_count &&
+        ids.length !== total_count &&
         total_count <= MAX_BULK_CUSTOMER_IDS;
 
     const clearSelection = () => selection.onChange([]);
     const [selectAllMatches, isSelectingAll] = useReadAction(async () => {
         const customers = await fetchAllRows("/customers", filters);
-        selection.onChange(customers.map(customer => customer.id));
+        const matchingIds = customers.map(customer => customer.id);
+        selection.onChange([...new Set([...ids, ...matchingIds])]);
     });
 
     return (
@@ -39,14 +41,14 @@ export const CustomerSelectionBar = ({ selection, listPage, filters }) => {
                 }
                 error={isOverLimit && LIMIT_MESSAGE}
             >
-                <Button variant="subtle" onClick={clearSelection}>
-                    Clear
-                </Button>
                 {canSelectAll && (
                     <Button variant="outline" loading={isSelectingAll} onClick={selectAllMatches}>
                         Select all {formatNumber(total_count)}
                     </Button>
                 )}
+                <Button variant="subtle" disabled={isSelectingAll} onClick={clearSelection}>
+                    Clear
+                </Button>
                 <Button
                     disabled={isOverLimit || isSelectingAll}
                     onClick={() => setIsAssigning(true)}
