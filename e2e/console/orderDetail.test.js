@@ -23,7 +23,7 @@ test("shows a line in cartons and pieces, and the totals", async ({ page, orderC
     await expect(page.getByRole("cell")).toContainText([
         "Minyak Goreng 1 L",
         "2 ctn + 3 pcs",
-        "12,500",
+        /12,500\s*per pcs/,
         "10%",
         "11%",
         "Rp 303,750",
@@ -34,6 +34,12 @@ test("shows a line in cartons and pieces, and the totals", async ({ page, orderC
         "Rp 33,413",
         "Rp 337,163",
     ]);
+});
+
+test("shows a not-found page for an id that is no order", async ({ page, orderCompany }) => {
+    await page.goto(`orders/${orderCompany.product.id}`);
+
+    await expect(page).toHaveTitle(/^Page not found/);
 });
 
 test("shows the visit note as text", async ({ page, orderCompany }) => {

@@ -1,5 +1,5 @@
 import { expectAccessible } from "./support/accessibility.js";
-import { chooseOption, getRow } from "./support/actions.js";
+import { chooseOption, chooseRowAction, getRow } from "./support/actions.js";
 import { expect } from "./support/fixtures.js";
 import { getOrderLinks, test } from "./support/orderFixtures.js";
 
@@ -139,6 +139,16 @@ test("shows the filters of a link, and removes one", async ({ page, orderCompany
     await clickButton(page, "Remove filter: Flagged");
 
     await expectListed(page, [order]);
+});
+
+test("names the customer whose orders are listed", async ({ page, orderCompany }) => {
+    const { name } = orderCompany.customer;
+    await orderCompany.postOrder(JANUARY_8);
+    await page.goto("customers");
+
+    await chooseRowAction(page, name, "See orders");
+
+    await expect(page.getByRole("button", { name: "Remove filter" })).toHaveText(name);
 });
 
 test("recovers from an invalid date in the address", async ({ page, orderCompany }) => {

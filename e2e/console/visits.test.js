@@ -88,6 +88,14 @@ test.describe("with visits of two salespeople", () => {
         await expect(getBodyRows(page)).toHaveText([/Warung Kemarin/]);
     });
 
+    test("offers all dates when a search finds nothing today", async ({ page }) => {
+        await page.getByRole("searchbox").fill("kemarin");
+
+        await page.getByRole("button", { name: "Search all dates" }).click();
+
+        await expect(getBodyRows(page)).toHaveText([/Warung Kemarin/]);
+    });
+
     test("filters by salesperson", async ({ page }) => {
         await chooseOption(page, "Salesperson", "S02");
 

@@ -1,7 +1,7 @@
 import { Button, Flex, Stack, Text } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { mdiCancel } from "@mdi/js";
-import { formatCount } from "@sambang/domain/formats";
+import { formatCount, formatMoney } from "@sambang/domain/formats";
 import { useLocation, useParams } from "react-router";
 import { useApiQuery } from "../../Api/queries.js";
 import { Card } from "../../Components/Card.jsx";
@@ -10,6 +10,7 @@ import { Icon } from "../../Components/Icon.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { QueryContent } from "../../Components/QueryContent.jsx";
 import { StatusBadge } from "../../Components/StatusBadge.jsx";
+import { RecordPageFallback } from "../errors/RecordPageFallback.jsx";
 import { CustomerDetails } from "./CustomerDetails.jsx";
 import { ExportBadge } from "./ExportBadge.jsx";
 import { OrderHistory } from "./OrderHistory.jsx";
@@ -39,7 +40,12 @@ const OrderHeader = ({ order, parent }) => {
     );
     return (
         <>
-            <PageHeader title={order.order_reference} parent={parent} badge={badges}>
+            <PageHeader
+                title={order.order_reference}
+                subtitle={`${order.customer_name} · ${formatMoney(order.grand_total)}`}
+                parent={parent}
+                badge={badges}
+            >
                 <PrintLink search={`?id=${order.id}`} state={state} />
                 {isCountedOrder(order) && (
                     <Button
@@ -89,13 +95,12 @@ export const OrderDetailPage = () => {
     const { state } = useLocation();
     const query = useApiQuery(`/orders/${encodeURIComponent(id)}`, undefined, AUTO_REFRESH);
     const parent = { label: "Orders", to: `/orders${state?.listSearch ?? ""}` };
+    if (!query.data) {
+        return <RecordPageFallback title="Order" parent={parent} query={query} />;
+    }
     return (
         <>
-            {query.data ? (
-                <OrderHeader order={query.data} parent={parent} />
-            ) : (
-                <PageHeader title="Order" parent={parent} />
-            )}
+            <OrderHeader order={query.data} parent={parent} />
             <QueryContent query={query}>{order => <OrderCards order={order} />}</QueryContent>
         </>
     );

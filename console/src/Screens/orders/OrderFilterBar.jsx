@@ -49,13 +49,14 @@ const RemovableFilter = ({ label, onRemove }) => (
     </Button>
 );
 
-export const OrderFilterBar = ({ urlState, dateRange, statusCounts }) => {
+/** `list` is the response of `GET /orders`, or undefined while it loads. */
+export const OrderFilterBar = ({ urlState, dateRange, list }) => {
     const { values, setValues } = urlState;
-    const extraFilters = listExtraFilters(values);
+    const extraFilters = listExtraFilters(values, list?.rows);
     const statusOptions = Object.entries(ORDER_STATUSES).map(([value, { label }]) => ({
         value,
         label,
-        count: statusCounts?.[value],
+        count: list?.status_counts[value],
     }));
 
     return (
@@ -76,7 +77,7 @@ export const OrderFilterBar = ({ urlState, dateRange, statusCounts }) => {
                 onChange={status => setValues({ status })}
             />
             {extraFilters.length > 0 && (
-                <Group gap="xs">
+                <Group gap="xs" maw="100%">
                     {extraFilters.map(({ key, label }) => (
                         <RemovableFilter
                             key={key}

@@ -56,8 +56,16 @@ const buildColumns = order => {
             key: "unit_price",
             header: "Unit price",
             align: "right",
-            render: line =>
-                markFlagged(line, OrderFlag.PRICE_MISMATCH, formatNumber(line.unit_price)),
+            render: line => (
+                <ValueWithCaption
+                    value={markFlagged(
+                        line,
+                        OrderFlag.PRICE_MISMATCH,
+                        formatNumber(line.unit_price),
+                    )}
+                    caption={`per ${line.base_unit}`}
+                />
+            ),
         },
         {
             key: "discount_pct",

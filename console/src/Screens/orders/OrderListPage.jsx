@@ -7,6 +7,7 @@ import { Card } from "../../Components/Card.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
 import { FileFormatMenu } from "../../Components/FileFormatMenu.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
+import { AllDatesButton } from "../../Components/table/AllDatesButton.jsx";
 import { DataTable } from "../../Components/table/DataTable.jsx";
 import { showToast } from "../../Components/toasts.jsx";
 import { useDates } from "../../Hooks/useDates.js";
@@ -29,8 +30,6 @@ export const OrderListPage = () => {
     // The detail page links back to the list with these filters.
     const linkState = { listSearch: search };
     const hasExportableOrders = filters.status === "synced" && query.data?.total_count > 0;
-    const hasDateFilter = Boolean(filters.from || filters.to);
-    const showAllDates = () => dateRange.onChange({ from: "", to: "" });
 
     const downloadList = async formatParams => {
         await downloadFile("/orders/export", { ...filters, ...formatParams });
@@ -53,11 +52,7 @@ export const OrderListPage = () => {
             </PageHeader>
             <MissedDownloadNotice mb="md" />
             <Card>
-                <OrderFilterBar
-                    urlState={urlState}
-                    dateRange={dateRange}
-                    statusCounts={query.data?.status_counts}
-                />
+                <OrderFilterBar urlState={urlState} dateRange={dateRange} list={query.data} />
                 <DataTable
                     label="Orders"
                     query={query}
@@ -66,7 +61,7 @@ export const OrderListPage = () => {
                     onRowClick={order => navigate(`/orders/${order.id}`, { state: linkState })}
                     renderSummary={list => <OrderListTotal list={list} status={filters.status} />}
                     noMatchAction={
-                        hasDateFilter && <Button onClick={showAllDates}>Search all dates</Button>
+                        <AllDatesButton dateRange={dateRange}>Search all dates</AllDatesButton>
                     }
                     emptyState={
                         <EmptyState
@@ -74,9 +69,9 @@ export const OrderListPage = () => {
                             title="No orders yet today"
                             description="Orders appear here by themselves as soon as a salesperson's phone syncs."
                         >
-                            <Button variant="outline" onClick={showAllDates}>
+                            <AllDatesButton variant="outline" dateRange={dateRange}>
                                 Show earlier orders
-                            </Button>
+                            </AllDatesButton>
                         </EmptyState>
                     }
                 />

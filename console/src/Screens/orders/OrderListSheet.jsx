@@ -13,7 +13,7 @@ export const OrderListSheet = ({ list, filters }) => {
         formatDateRange(filters, dates.formatDate),
         filters.salesperson_id ? list.rows[0].salesperson_name : "All salespeople",
         ORDER_STATUSES[filters.status]?.label,
-        ...listExtraFilters(filters).map(filter => filter.label),
+        ...listExtraFilters(filters, list.rows).map(filter => filter.label),
         filters.search && `Search “${filters.search}”`,
     ];
     return (

@@ -22,13 +22,16 @@ export const EXTRA_FILTER_GROUPS = [
 ];
 
 // Only a link from another page sets these.
-const RECORD_FILTERS = [
-    { key: "customer_id", label: "One customer" },
+const buildRecordFilters = orders => [
+    { key: "customer_id", label: orders[0]?.customer_name ?? "One customer" },
     { key: "export_batch_id", label: "One past export" },
 ];
 
-/** Returns `{ key, label }` for each active filter that has no control of its own. */
-export const listExtraFilters = filters => [
+/**
+ * Returns `{ key, label }` for each active filter that has no control of its own. `orders` are the
+ * rows that match `filters`.
+ */
+export const listExtraFilters = (filters, orders = []) => [
     ...[...FLAG_OPTIONS, ...EXPORT_OPTIONS].filter(({ key, value }) => filters[key] === value),
-    ...RECORD_FILTERS.filter(({ key }) => filters[key]),
+    ...buildRecordFilters(orders).filter(({ key }) => filters[key]),
 ];

@@ -1,15 +1,12 @@
 import { Group } from "@mantine/core";
-import { ErrorCode } from "@sambang/domain/errors";
 import { formatCount, formatNumber } from "@sambang/domain/formats";
 import { useParams } from "react-router";
 import { useApiQuery } from "../../Api/queries.js";
 import { ActiveBadge } from "../../Components/ActiveBadge.jsx";
-import { Card } from "../../Components/Card.jsx";
 import { DownloadMenu } from "../../Components/DownloadMenu.jsx";
 import { ImportButton } from "../../Components/ImportButton.jsx";
 import { PageHeader } from "../../Components/PageHeader.jsx";
-import { QueryContent } from "../../Components/QueryContent.jsx";
-import { NotFoundPage } from "../errors/NotFoundPage.jsx";
+import { RecordPageFallback } from "../errors/RecordPageFallback.jsx";
 import { PriceGrid } from "./PriceGrid.jsx";
 import { PriceListMenu } from "./PriceListMenu.jsx";
 
@@ -22,18 +19,8 @@ export const PriceListDetailPage = () => {
     const query = useApiQuery(`/price-lists/${encodeURIComponent(useParams().id)}`);
     const priceList = query.data;
 
-    if (query.error?.code === ErrorCode.NOT_FOUND) {
-        return <NotFoundPage />;
-    }
     if (!priceList) {
-        return (
-            <>
-                <PageHeader title="Price list" parent={PARENT_LINK} />
-                <Card>
-                    <QueryContent query={query} />
-                </Card>
-            </>
-        );
+        return <RecordPageFallback title="Price list" parent={PARENT_LINK} query={query} />;
     }
     return (
         <>

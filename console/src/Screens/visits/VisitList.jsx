@@ -3,6 +3,7 @@ import { mdiWalk } from "@mdi/js";
 import { formatCount } from "@sambang/domain/formats";
 import { useListQuery } from "../../Api/queries.js";
 import { EmptyState } from "../../Components/EmptyState.jsx";
+import { AllDatesButton } from "../../Components/table/AllDatesButton.jsx";
 import { DataTable } from "../../Components/table/DataTable.jsx";
 import { useDates } from "../../Hooks/useDates.js";
 import { AUTO_REFRESH } from "../orders/orderRefresh.js";
@@ -32,6 +33,9 @@ export const VisitList = () => {
                 urlState={urlState}
                 columns={columns}
                 renderSummary={({ total_count }) => formatCount(total_count, "visit")}
+                noMatchAction={
+                    <AllDatesButton dateRange={dateRange}>Search all dates</AllDatesButton>
+                }
                 emptyState={
                     <EmptyState
                         icon={mdiWalk}
