@@ -1,8 +1,8 @@
 import { MantineProvider } from "@mantine/core";
-import { Notifications } from "@mantine/notifications";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { RouterProvider } from "react-router/dom";
 import { queryClient } from "./Api/queryClient.js";
+import { ToastContainer } from "./Components/ToastContainer.jsx";
 import { resolveCssVariables, theme } from "./Config/theme.js";
 import { router } from "./Routes/router.jsx";
 
@@ -13,7 +13,7 @@ export const App = () => (
         forceColorScheme="light"
     >
         <QueryClientProvider client={queryClient}>
-            <Notifications position="bottom-center" limit={3} className="screen-only" />
+            <ToastContainer />
             <RouterProvider router={router} />
         </QueryClientProvider>
     </MantineProvider>

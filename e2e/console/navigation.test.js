@@ -18,6 +18,13 @@ test("names the page in the document title", async ({ page }) => {
     await expect(page).toHaveTitle("Customers · Sambang");
 });
 
+test("moves the keyboard focus into the page that a menu link opens", async ({ page }) => {
+    await page.getByRole("link", { name: "Customers" }).press("Enter");
+    await expect(getHeading(page)).toHaveText("Customers");
+
+    await expect(page.getByRole("main")).toBeFocused();
+});
+
 test("shows a not-found page for an unknown path", async ({ page }) => {
     await page.goto("invoices");
 

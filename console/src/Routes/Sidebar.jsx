@@ -23,6 +23,7 @@ const ROLE_LABELS = { owner: "Owner", staff: "Staff" };
 
 export const Sidebar = ({ onNavigate }) => {
     const { admin, distributor } = useSession();
+    const [emailName, emailDomain] = admin.email.split("@");
 
     const renderLink = (to, icon, label) => (
         <NavLink to={to} className={classes.link} onClick={onNavigate}>
@@ -53,14 +54,9 @@ export const Sidebar = ({ onNavigate }) => {
             </nav>
             <Group gap="sm" pl="sm" wrap="nowrap">
                 <Icon path={mdiAccountCircleOutline} />
-                <Box flex={1} miw={0}>
-                    <Text size="xs" fw={500}>
-                        {ROLE_LABELS[admin.role]}
-                    </Text>
-                    <Text size="xs" c="blue.1" title={admin.email} truncate>
-                        {admin.email}
-                    </Text>
-                </Box>
+                <Text size="sm" fw={500} flex={1}>
+                    {ROLE_LABELS[admin.role]}
+                </Text>
                 <Form method="post" action="/sign-out" onSubmit={onNavigate}>
                     <ActionIcon
                         type="submit"
@@ -74,6 +70,10 @@ export const Sidebar = ({ onNavigate }) => {
                     </ActionIcon>
                 </Form>
             </Group>
+            <Text size="xs" c="blue.1" pl="sm" style={{ overflowWrap: "anywhere" }}>
+                {emailName}
+                <wbr />@{emailDomain}
+            </Text>
         </div>
     );
 };

@@ -1,6 +1,7 @@
 import { ActionIcon, Drawer } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { mdiMenu } from "@mdi/js";
+import { useRef } from "react";
 import { Outlet } from "react-router";
 import { Brand } from "../Components/Brand.jsx";
 import { Icon } from "../Components/Icon.jsx";
@@ -12,13 +13,17 @@ import classes from "./SidebarLayout.module.css";
 export const SidebarLayout = () => {
     const { distributor } = useSession();
     const [isMenuOpen, menu] = useDisclosure(false);
+    const contentRef = useRef(null);
+    // The next Tab then reaches the page, instead of the remaining links of the sidebar.
+    const focusContent = () => contentRef.current.focus({ preventScroll: true });
+
     return (
         <>
             <a href="#content" className={classes.skipLink}>
                 Skip to content
             </a>
             <aside className={classes.sidebar}>
-                <Sidebar />
+                <Sidebar onNavigate={focusContent} />
             </aside>
             <header className={classes.topBar}>
                 <ActionIcon
@@ -38,7 +43,7 @@ export const SidebarLayout = () => {
                     <Sidebar onNavigate={menu.close} />
                 </Drawer.Content>
             </Drawer.Root>
-            <main id="content" className={classes.content}>
+            <main ref={contentRef} id="content" tabIndex={-1} className={classes.content}>
                 <SetupReminder />
                 <Outlet />
             </main>

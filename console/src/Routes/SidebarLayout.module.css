@@ -3,6 +3,10 @@
     display: none;
 }
 
+.content {
+    outline: none;
+}
+
 .skipLink {
     position: fixed;
     top: var(--mantine-spacing-xs);

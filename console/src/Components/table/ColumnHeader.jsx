@@ -10,14 +10,19 @@ export const ColumnHeader = ({ column, sorting, onSort }) => {
     const { key, header, align, width, isSortable } = column;
     if (!isSortable) {
         return (
-            <Table.Th scope="col" ta={align} w={{ sm: width }}>
+            <Table.Th scope="col" data-align={align} w={{ sm: width }}>
                 {header}
             </Table.Th>
         );
     }
     const direction = sorting.sort === key ? sorting.direction : undefined;
     return (
-        <Table.Th scope="col" ta={align} w={{ sm: width }} aria-sort={ARIA_SORT_VALUES[direction]}>
+        <Table.Th
+            scope="col"
+            data-align={align}
+            w={{ sm: width }}
+            aria-sort={ARIA_SORT_VALUES[direction]}
+        >
             <UnstyledButton
                 className={classes.sortButton}
                 onClick={() =>

@@ -1,9 +1,9 @@
-import { Button, Group } from "@mantine/core";
+import { Button, Flex } from "@mantine/core";
 import { formatNumber } from "@sambang/domain/formats";
 
 /** One of `options`, each `{ value, label, count? }`, is pressed. `label` names the group. */
 export const FilterChips = ({ label, options, value, onChange }) => (
-    <Group role="group" aria-label={label} gap="xs">
+    <Flex role="group" aria-label={label} wrap="wrap" gap={{ base: 4, xs: "xs" }}>
         {options.map(option => {
             const isSelected = option.value === value;
             return (
@@ -14,7 +14,8 @@ export const FilterChips = ({ label, options, value, onChange }) => (
                     color={isSelected ? "blue" : "gray"}
                     size="sm"
                     radius="xl"
-                    px="sm"
+                    miw={44}
+                    px={{ base: "xs", xs: "sm" }}
                     fw={500}
                     onClick={() => onChange(option.value)}
                 >
@@ -24,5 +25,5 @@ export const FilterChips = ({ label, options, value, onChange }) => (
                 </Button>
             );
         })}
-    </Group>
+    </Flex>
 );

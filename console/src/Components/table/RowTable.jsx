@@ -36,8 +36,8 @@ export const RowTable = ({
         <Table.Td
             key={column.key}
             data-label={column.header}
+            data-align={column.align}
             className={clsx(column === primaryColumn ? classes.primaryCell : classes.detailCell, {
-                [classes.numberCell]: column.align === "right",
                 [classes.noWrapCell]: column.isNoWrap,
                 [classes.desktopCell]: column.isHiddenOnPhone,
             })}

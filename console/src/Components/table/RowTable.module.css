@@ -77,11 +77,15 @@
         height: 2.6875rem;
     }
 
-    .numberCell {
+    .table [data-align="right"] {
         text-align: right;
+        white-space: nowrap;
+
+        & + :not([data-align="right"]) {
+            padding-left: var(--mantine-spacing-lg);
+        }
     }
 
-    .numberCell,
     .noWrapCell {
         white-space: nowrap;
     }

@@ -87,6 +87,7 @@ export const buildVisitColumns = ({ formatTime, formatDate }, { isSingleDay }) =
     {
         key: "salesperson",
         header: "Salesperson",
+        width: 140,
         render: visit => (
             <NameWithCode name={visit.salesperson_name} code={visit.salesperson_code} />
         ),
