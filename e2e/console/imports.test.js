@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { buildCsv, buildWorkbookFile, listFields } from "@sambang/dev/testing/importFiles";
 import { MAX_IMPORT_BYTES } from "@sambang/domain/imports";
 import { expectAccessible, expectNoHorizontalScroll } from "./support/accessibility.js";
@@ -7,8 +6,10 @@ import {
     clickDialogButton,
     failRequests,
     getBodyRows,
+    getButton,
     getRow,
 } from "./support/actions.js";
+import { downloadFromMenu } from "./support/downloads.js";
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 const PRODUCT_IMPORT_PATH = "/admin/imports/products";
@@ -27,8 +28,6 @@ const buildFile = (content, name = "data.csv") => ({
     mimeType: "application/octet-stream",
     buffer: Buffer.from(content),
 });
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 const chooseFile = async (page, buttonName, file) => {
     const chooserPromise = page.waitForEvent("filechooser");
@@ -88,15 +87,22 @@ test.describe("the preview of a file with new, changed and invalid rows", () => 
         expect(await listSkus(company.adminClient)).toEqual(["MG-1000", "TM-350"]);
     });
 
-    test("is accessible, as are the result and the first step", async ({ page }) => {
+    test("is accessible", async ({ page }) => {
         await expectAccessible(page);
+    });
 
+    test("leads to an accessible result", async ({ page }) => {
         await getButton(page, "Import 2 rows, skip 1").click();
-        await expect(page.getByText("2 rows imported")).toBeVisible();
-        await expectAccessible(page);
+        await page.getByText("2 rows imported").waitFor();
 
+        await expectAccessible(page);
+    });
+
+    test("leads back to an accessible file chooser after the import", async ({ page }) => {
+        await getButton(page, "Import 2 rows, skip 1").click();
         await getButton(page, "Import another file").click();
-        await expect(getButton(page, "Choose a file")).toBeVisible();
+        await getButton(page, "Choose a file").waitFor();
+
         await expectAccessible(page);
     });
 
@@ -126,12 +132,9 @@ test("imports a dropped file and leads to the list", async ({ page, adminClient 
 
 test("finds nothing to import in the downloaded template", async ({ page, company }) => {
     await page.goto("customers/import");
-    const downloadPromise = page.waitForEvent("download");
-    await getButton(page, "Download template").click();
-    await page.getByRole("menuitem", { name: "Excel workbook" }).click();
-    const template = await readFile(await (await downloadPromise).path());
+    const template = await downloadFromMenu(page, "Download template", "Excel workbook");
 
-    await chooseFile(page, "Choose a file", buildFile(template, "customers.xlsx"));
+    await chooseFile(page, "Choose a file", buildFile(template.bytes, template.name));
 
     await expect(getRow(page, company.customer.code)).toContainText("Unchanged");
     await expect(getButton(page, "Import")).toBeDisabled();

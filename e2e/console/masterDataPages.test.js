@@ -1,7 +1,7 @@
-import { readFile } from "node:fs/promises";
 import { MAX_NAME_LENGTH } from "@sambang/domain/limits";
 import { expectAccessible, expectNoHorizontalScroll } from "./support/accessibility.js";
-import { chooseRowAction, failRequests, getRow } from "./support/actions.js";
+import { chooseRowAction, clickButton, failRequests, getRow } from "./support/actions.js";
+import { downloadFromMenu } from "./support/downloads.js";
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 // `recordKey` names the page's record in the `companyWithPhone` fixture.
@@ -16,17 +16,9 @@ const PAGES = [
     },
 ];
 
-const chooseDownload = async (page, formatLabel) => {
-    await page.getByRole("button", { name: "Download" }).click();
-    await page.getByRole("menuitem", { name: formatLabel }).click();
-};
-
 const downloadSemicolonCsv = async page => {
-    const [download] = await Promise.all([
-        page.waitForEvent("download"),
-        chooseDownload(page, "CSV with semicolons"),
-    ]);
-    return readFile(await download.path(), "utf8");
+    const { bytes } = await downloadFromMenu(page, "Download", "CSV with semicolons");
+    return bytes.toString();
 };
 
 for (const { path, recordKey, actionLabels } of PAGES) {
@@ -98,7 +90,8 @@ test.describe("download", () => {
         await failRequests(page, "/admin/downloads/price-items");
         await page.goto(`price-lists/${company.priceList.id}`);
 
-        await chooseDownload(page, "Excel workbook");
+        await clickButton(page, "Download");
+        await page.getByRole("menuitem", { name: "Excel workbook" }).click();
 
         await expect(page.getByRole("alert")).toContainText("Something went wrong on the server");
     });

@@ -1,8 +1,9 @@
 import { listReferences, parseCsvRows } from "@sambang/dev/testing/exportFiles";
 import { expectAccessible } from "./support/accessibility.js";
 import { clickDialogButton, dropResponse, failRequests, getRow } from "./support/actions.js";
+import { captureDownload, downloadFromMenu } from "./support/downloads.js";
 import { expect } from "./support/fixtures.js";
-import { captureDownload, downloadFromMenu, getOrderLinks, test } from "./support/orderFixtures.js";
+import { getOrderLinks, test } from "./support/orderFixtures.js";
 
 const openExportDialog = async page => {
     await page.goto("orders?dates=all");

@@ -1,5 +1,5 @@
 import { expectAccessible } from "./support/accessibility.js";
-import { chooseOption, chooseRowAction, getRow } from "./support/actions.js";
+import { chooseOption, chooseRowAction, clickButton, getRow } from "./support/actions.js";
 import { expect } from "./support/fixtures.js";
 import { getOrderLinks, test } from "./support/orderFixtures.js";
 
@@ -11,8 +11,6 @@ const JANUARY_6 = { submitted_at: "2025-01-06T03:00:00.000Z" };
 
 const expectListed = (page, orders) =>
     expect(getOrderLinks(page)).toHaveText(orders.map(order => order.order_reference));
-
-const clickButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 test.beforeEach(({ page }) => page.clock.install({ time: NOW }));
 

@@ -4,6 +4,7 @@ import { expectAccessible, expectNoHorizontalScroll } from "./support/accessibil
 import {
     chooseOption,
     chooseRowAction,
+    clickButton,
     clickDialogButton,
     fillFields,
     getRow,
@@ -14,8 +15,6 @@ import { test as consoleTest, expect, PHONE_VIEWPORT, signInPage } from "./suppo
 const test = consoleTest.extend({
     staffClient: async ({ adminClient }, use) => use(await createStaffClient(adminClient)),
 });
-
-const clickButton = (page, name) => page.getByRole("button", { name }).click();
 
 const getField = (page, label) => page.getByRole("dialog").getByLabel(label, { exact: true });
 

@@ -3,12 +3,10 @@ import { DEMO_PASSWORD } from "@sambang/dev/logins";
 import { generateEmail } from "@sambang/dev/testing/adminClient";
 import { createHttpClient } from "@sambang/dev/testing/httpClient";
 import { expectAccessible, expectNoHorizontalScroll } from "./support/accessibility.js";
-import { clickDialogButton, fillFields } from "./support/actions.js";
+import { clickButton, clickDialogButton, fillFields } from "./support/actions.js";
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 const clickLink = (page, name) => page.getByRole("link", { name, exact: true }).click();
-
-const clickButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 const getNextStep = page => page.locator("[aria-current=step]");
 

@@ -97,7 +97,7 @@ test.describe("with visits of two salespeople", () => {
     });
 
     test("filters by salesperson", async ({ page }) => {
-        await chooseOption(page, "Salesperson", "S02");
+        await chooseOption(page, "Filter by salesperson", "S02");
 
         await expect(getBodyRows(page)).toHaveText([/Kios Tutup/]);
     });
@@ -122,7 +122,7 @@ test.describe("with visits of two salespeople", () => {
     });
 
     test("keeps the salesperson when switching to the route", async ({ page }) => {
-        await chooseOption(page, "Salesperson", "S02");
+        await chooseOption(page, "Filter by salesperson", "S02");
 
         await page.getByRole("tab", { name: "Route customers" }).click();
         await page.getByRole("button", { name: "Visited 1", exact: true }).click();

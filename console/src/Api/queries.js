@@ -4,6 +4,9 @@ import { api } from "./client.js";
 
 export const PAGE_SIZE = 50;
 
+/** Query options for data that changes whenever a phone syncs. */
+export const AUTO_REFRESH = { refetchInterval: 15_000 };
+
 export const useApiQuery = (path, params, options) =>
     useQuery({ queryKey: [path, params], queryFn: () => api.get(path, params), ...options });
 

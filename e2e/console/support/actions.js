@@ -25,8 +25,11 @@ export const chooseRowAction = async (page, rowName, actionLabel) => {
     await page.getByRole("menuitem", { name: actionLabel }).click();
 };
 
-export const clickDialogButton = (page, name) =>
-    page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+export const getButton = (scope, name) => scope.getByRole("button", { name, exact: true });
+
+export const clickButton = (scope, name) => getButton(scope, name).click();
+
+export const clickDialogButton = (page, name) => clickButton(page.getByRole("dialog"), name);
 
 /** Answers requests to `pathname` with a 500, and returns a function that stops doing so. */
 export const failRequests = async (page, pathname) => {

@@ -1,6 +1,8 @@
 import dayjs from "dayjs";
 import { ISO_DATE_FORMAT } from "../../Hooks/useDates.js";
 
+export const isSingleDayRange = ({ from, to }) => from !== "" && from === to;
+
 /** Returns the label of an inclusive range of ISO dates. An empty `from` or `to` is an open end. */
 export const formatDateRange = ({ from, to }, formatDate) => {
     if (!from) {

@@ -1,11 +1,10 @@
 import { Anchor, Stack } from "@mantine/core";
-import { MIN_PASSWORD_LENGTH } from "@sambang/domain/limits";
 import { DEFAULT_TIME_ZONE } from "@sambang/domain/timeZones";
 import { parseInput } from "@sambang/domain/validation";
 import { Link } from "react-router";
 import { registerDistributor } from "../../Api/session.js";
 import { FormError } from "../../Components/forms/FormError.jsx";
-import { PasswordField } from "../../Components/forms/PasswordField.jsx";
+import { NewPasswordField } from "../../Components/forms/NewPasswordField.jsx";
 import { SubmitButton } from "../../Components/forms/SubmitButton.jsx";
 import { TextField } from "../../Components/forms/TextField.jsx";
 import { ValidatedForm } from "../../Components/forms/ValidatedForm.jsx";
@@ -50,12 +49,7 @@ export const RegisterPage = () => (
                 />
                 <ValueField component={TimeZoneSelect} name="time_zone" label="Time zone" />
                 <TextField name="email" label="Email" type="email" autoComplete="username" />
-                <PasswordField
-                    name="password"
-                    label="Password"
-                    autoComplete="new-password"
-                    description={`${MIN_PASSWORD_LENGTH} characters or more.`}
-                />
+                <NewPasswordField name="password" label="Password" />
                 <FormError />
                 <SubmitButton mt={4}>Register</SubmitButton>
             </Stack>

@@ -1,8 +1,8 @@
 import { OptionSelect } from "../../Components/OptionSelect.jsx";
 import { PriceListSelect } from "../../Components/PriceListSelect.jsx";
-import { SalespersonSelect } from "../../Components/SalespersonSelect.jsx";
 import { ActiveFilterChips } from "../../Components/table/ActiveFilterChips.jsx";
 import { FilterBar } from "../../Components/table/FilterBar.jsx";
+import { SalespersonFilter } from "../../Components/table/SalespersonFilter.jsx";
 import { SearchInput } from "../../Components/table/SearchInput.jsx";
 import { UNASSIGNED_OPTION, VISIT_DAY_OPTIONS } from "./customerOptions.js";
 
@@ -14,12 +14,7 @@ export const CustomerFilters = ({ urlState }) => {
     return (
         <FilterBar>
             <SearchInput urlState={urlState} placeholder="Name, code or address" />
-            <SalespersonSelect
-                aria-label="Filter by salesperson"
-                emptyLabel="All salespeople"
-                extraOptions={[UNASSIGNED_OPTION]}
-                {...bindFilter("salesperson_id")}
-            />
+            <SalespersonFilter urlState={urlState} extraOptions={[UNASSIGNED_OPTION]} />
             <OptionSelect
                 aria-label="Filter by visit day"
                 emptyLabel="All visit days"

@@ -1,6 +1,6 @@
 import { mdiStorefrontOutline } from "@mdi/js";
 import { formatCount } from "@sambang/domain/formats";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useListQuery } from "../../Api/queries.js";
 import { AddButton } from "../../Components/AddButton.jsx";
 import { Card } from "../../Components/Card.jsx";
@@ -36,7 +36,7 @@ export const CustomerListPage = () => {
     const query = useListQuery("/customers", urlState.values);
     const [selectedIds, setSelectedIds] = useState([]);
     const [drawerProps, setDrawerProps] = useState(null);
-    const openDrawer = customer => setDrawerProps({ customer });
+    const openDrawer = useCallback(customer => setDrawerProps({ customer }), []);
     const selection = {
         ids: selectedIds,
         onChange: setSelectedIds,
@@ -60,7 +60,7 @@ export const CustomerListPage = () => {
                     selection={selection}
                     onRowClick={openDrawer}
                     renderActions={customer => (
-                        <CustomerMenu customer={customer} onEdit={() => openDrawer(customer)} />
+                        <CustomerMenu customer={customer} onEdit={openDrawer} />
                     )}
                     renderSummary={({ total_count }) => formatCount(total_count, "customer")}
                     emptyState={

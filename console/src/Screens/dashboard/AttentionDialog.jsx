@@ -5,9 +5,13 @@ import { OrderStatus } from "@sambang/domain/orderStatus";
 import { Dialog } from "../../Components/Dialog.jsx";
 import { LastSyncBadge } from "../../Components/LastSyncBadge.jsx";
 import { NameWithCode } from "../../Components/NameWithCode.jsx";
+import {
+    buildOrderListPath,
+    buildSalespersonListPath,
+    NEW_FLAGGED_ORDERS_PATH,
+} from "../../Routes/listPaths.js";
 import { AttentionSection } from "./AttentionSection.jsx";
 import { FigureLink } from "./FigureLink.jsx";
-import { buildOrderListPath, buildSalespersonListPath } from "./listPaths.js";
 
 export const AttentionDialog = ({ attention, overdueSalespeople, onClose }) => {
     const { from, to } = attention;
@@ -22,7 +26,7 @@ export const AttentionDialog = ({ attention, overdueSalespeople, onClose }) => {
             <AttentionSection
                 title="Flagged orders, not yet exported"
                 count={attention.flagged_count}
-                to={buildOrderListPath({ dates: "all", is_flagged: true, is_exported: false })}
+                to={NEW_FLAGGED_ORDERS_PATH}
                 advice="Each has an unusual price, tax, discount or total, or a request to cancel. Check it, then export or void it."
             />
             <AttentionSection

@@ -1,7 +1,7 @@
 import { SegmentedControl } from "@mantine/core";
 import { DashboardPeriod } from "@sambang/domain/dashboard";
 import { keepPreviousData } from "@tanstack/react-query";
-import { useApiQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useApiQuery } from "../../Api/queries.js";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { QueryContent } from "../../Components/QueryContent.jsx";
 import { useDates } from "../../Hooks/useDates.js";
@@ -9,7 +9,6 @@ import { useSession } from "../../Hooks/useSession.js";
 import { useUrlState } from "../../Hooks/useUrlState.js";
 import { ExportNewOrdersButton } from "../exports/ExportNewOrdersButton.jsx";
 import { MissedDownloadNotice } from "../exports/MissedDownloadNotice.jsx";
-import { AUTO_REFRESH } from "../orders/orderRefresh.js";
 import classes from "./Dashboard.module.css";
 import { DashboardSkeleton } from "./DashboardSkeleton.jsx";
 import { KeyFigures } from "./KeyFigures.jsx";

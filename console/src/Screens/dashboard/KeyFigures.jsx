@@ -2,10 +2,14 @@ import { mdiCartCheck, mdiCashMultiple, mdiWalk } from "@mdi/js";
 import { formatCount, formatMoney, formatNumber, formatPercent } from "@sambang/domain/formats";
 import { VisitResult } from "@sambang/domain/visitResults";
 import { Link } from "react-router";
+import {
+    buildOrderListPath,
+    buildRouteListPath,
+    buildVisitListPath,
+} from "../../Routes/listPaths.js";
 import { AttentionCard } from "./AttentionCard.jsx";
 import classes from "./Dashboard.module.css";
 import { FigureCard } from "./FigureCard.jsx";
-import { buildOrderListPath, buildRouteListPath, buildVisitListPath } from "./listPaths.js";
 import { formatPeriod } from "./periods.js";
 import { calculatePercent, formatRatio } from "./ratios.js";
 

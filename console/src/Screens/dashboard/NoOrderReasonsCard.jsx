@@ -2,8 +2,8 @@ import { Group, Progress, Stack, Text } from "@mantine/core";
 import { formatNumber } from "@sambang/domain/formats";
 import { VisitResult } from "@sambang/domain/visitResults";
 import { Card } from "../../Components/Card.jsx";
+import { buildVisitListPath } from "../../Routes/listPaths.js";
 import { FigureLink } from "./FigureLink.jsx";
-import { buildVisitListPath } from "./listPaths.js";
 import { calculatePercent } from "./ratios.js";
 
 export const NoOrderReasonsCard = ({ dashboard: { from, to, reason_counts, result_counts } }) => {

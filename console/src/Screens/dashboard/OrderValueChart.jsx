@@ -4,7 +4,7 @@ import dayjs from "dayjs";
 import { Link } from "react-router";
 import { Bar, BarChart, LabelList, Rectangle, XAxis, YAxis } from "recharts";
 import { useDates } from "../../Hooks/useDates.js";
-import { buildOrderListPath } from "./listPaths.js";
+import { buildOrderListPath } from "../../Routes/listPaths.js";
 
 const LABEL_STYLE = { fontSize: 11, fill: "var(--mantine-color-dimmed)", pointerEvents: "none" };
 

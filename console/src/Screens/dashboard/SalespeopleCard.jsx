@@ -1,13 +1,18 @@
 import { Group, Progress, Text } from "@mantine/core";
-import { formatMoney, formatNumber } from "@sambang/domain/formats";
+import { formatNumber } from "@sambang/domain/formats";
 import { Card } from "../../Components/Card.jsx";
 import { LastSyncBadge } from "../../Components/LastSyncBadge.jsx";
 import { MutedText } from "../../Components/MutedText.jsx";
 import { NameWithCode } from "../../Components/NameWithCode.jsx";
 import { StatusBadge } from "../../Components/StatusBadge.jsx";
 import { RowTable } from "../../Components/table/RowTable.jsx";
+import { TotalAmount } from "../../Components/TotalAmount.jsx";
+import {
+    buildOrderListPath,
+    buildRouteListPath,
+    buildVisitListPath,
+} from "../../Routes/listPaths.js";
 import { FigureLink } from "./FigureLink.jsx";
-import { buildOrderListPath, buildRouteListPath, buildVisitListPath } from "./listPaths.js";
 import { calculatePercent, formatRatio } from "./ratios.js";
 
 const averageFormatter = new Intl.NumberFormat(undefined, {
@@ -88,9 +93,7 @@ const buildColumns = ({ from, to }) => {
             align: "right",
             render: row => (
                 <FigureLink to={buildOrderListPath(buildFilters(row))}>
-                    <Text span inherit fw={600}>
-                        {formatMoney(row.grand_total)}
-                    </Text>
+                    <TotalAmount amount={row.grand_total} />
                 </FigureLink>
             ),
         },

@@ -1,10 +1,10 @@
 import { Anchor, Text } from "@mantine/core";
 import { mdiAlertOutline, mdiCheck, mdiFileExportOutline } from "@mdi/js";
-import { formatCount, formatMoney, formatNumber } from "@sambang/domain/formats";
+import { formatCount, formatNumber } from "@sambang/domain/formats";
 import { useMutation } from "@tanstack/react-query";
 import { Link } from "react-router";
 import { downloadExportBatch } from "../../Api/exportBatches.js";
-import { useListQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useListQuery } from "../../Api/queries.js";
 import { Card } from "../../Components/Card.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
 import { FileFormatMenu } from "../../Components/FileFormatMenu.jsx";
@@ -13,9 +13,10 @@ import { StatusBadge } from "../../Components/StatusBadge.jsx";
 import { DataTable } from "../../Components/table/DataTable.jsx";
 import { FilterBar } from "../../Components/table/FilterBar.jsx";
 import { FilterChips } from "../../Components/table/FilterChips.jsx";
+import { TotalAmount } from "../../Components/TotalAmount.jsx";
 import { useDates } from "../../Hooks/useDates.js";
 import { useUrlState } from "../../Hooks/useUrlState.js";
-import { AUTO_REFRESH } from "../orders/orderRefresh.js";
+import { buildOrderListPath } from "../../Routes/listPaths.js";
 import { ExportNewOrdersButton } from "./ExportNewOrdersButton.jsx";
 
 const DOWNLOAD_OPTIONS = [
@@ -23,7 +24,8 @@ const DOWNLOAD_OPTIONS = [
     { value: "false", label: "Not downloaded" },
 ];
 
-const buildOrdersPath = batch => `/orders?dates=all&export_batch_id=${batch.id}`;
+const buildOrdersPath = (batch, filters) =>
+    buildOrderListPath({ dates: "all", export_batch_id: batch.id, ...filters });
 
 const BatchOrderLinks = ({ batch }) => (
     <>
@@ -34,7 +36,7 @@ const BatchOrderLinks = ({ batch }) => (
             <Text size="xs" c="orange">
                 <Anchor
                     component={Link}
-                    to={`${buildOrdersPath(batch)}&status=voided`}
+                    to={buildOrdersPath(batch, { status: "voided" })}
                     c="inherit"
                     underline="always"
                 >
@@ -86,11 +88,7 @@ const buildColumns = formatDateTime => [
         key: "grand_total",
         header: "Total when exported",
         align: "right",
-        render: batch => (
-            <Text span inherit fw={600}>
-                {formatMoney(batch.grand_total)}
-            </Text>
-        ),
+        render: batch => <TotalAmount amount={batch.grand_total} />,
     },
     {
         key: "downloaded_at",

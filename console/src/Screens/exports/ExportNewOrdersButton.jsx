@@ -2,10 +2,9 @@ import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { mdiDownload } from "@mdi/js";
 import { formatCount } from "@sambang/domain/formats";
-import { useApiQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useApiQuery } from "../../Api/queries.js";
 import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 import { Icon } from "../../Components/Icon.jsx";
-import { AUTO_REFRESH } from "../orders/orderRefresh.js";
 
 const ExportNewOrdersDialog = createLazyComponent(
     () => import("./ExportNewOrdersDialog.jsx"),

@@ -10,7 +10,7 @@ import { Notice } from "../../Components/Notice.jsx";
 import { QueryContent } from "../../Components/QueryContent.jsx";
 import { SkeletonRows } from "../../Components/SkeletonRows.jsx";
 import { showToast } from "../../Components/toasts.jsx";
-import { FileFormatPicker, useRememberedFormat } from "./FileFormatPicker.jsx";
+import { FileFormatPicker, useStoredFileFormat } from "./FileFormatPicker.jsx";
 import { FlaggedOrderReview } from "./FlaggedOrderReview.jsx";
 import { MissedDownloadNotice } from "./MissedDownloadNotice.jsx";
 
@@ -28,7 +28,7 @@ const BatchTotals = ({ batch }) => (
 
 /** `query` reads `/export-batches/next`. */
 export const ExportNewOrdersDialog = ({ query, onClose }) => {
-    const [fileFormat, setFormatLabel] = useRememberedFormat();
+    const [fileFormat, setFormatLabel] = useStoredFileFormat();
     // Once the batch exists, a retry only downloads it.
     const [createdBatch, setCreatedBatch] = useState(null);
 

@@ -5,7 +5,7 @@ import { FILE_FORMATS } from "../../Components/FileFormatMenu.jsx";
 const DEFAULT_FORMAT = FILE_FORMATS.find(format => format.params.delimiter === "comma");
 
 /** Returns the item of FILE_FORMATS last chosen in this browser, and a setter that takes a label. */
-export const useRememberedFormat = () => {
+export const useStoredFileFormat = () => {
     const [label, setLabel] = useLocalStorage({
         key: "sambang.exportFormat",
         getInitialValueInEffect: false,

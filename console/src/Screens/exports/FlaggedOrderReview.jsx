@@ -1,11 +1,10 @@
 import { Anchor, Group, Text, Title } from "@mantine/core";
 import { formatCount, formatMoney, formatNumber } from "@sambang/domain/formats";
 import { Link } from "react-router";
+import { NEW_FLAGGED_ORDERS_PATH } from "../../Routes/listPaths.js";
 import { explainFlag } from "../orders/explainFlag.js";
 import { FlagBadge } from "../orders/FlagBadge.jsx";
 import classes from "./FlaggedOrderReview.module.css";
-
-const FLAGGED_ORDERS_PATH = "/orders?dates=all&is_flagged=true&is_exported=false";
 
 const FlagSummary = ({ order, flag }) => {
     const [firstCause, ...otherCauses] = explainFlag(order, flag);
@@ -55,7 +54,7 @@ export const FlaggedOrderReview = ({ nextBatch, onNavigate }) => {
                 ))}
                 {flagged_order_count > flagged_orders.length && (
                     <li className={classes.order}>
-                        <Anchor component={Link} to={FLAGGED_ORDERS_PATH} onClick={onNavigate}>
+                        <Anchor component={Link} to={NEW_FLAGGED_ORDERS_PATH} onClick={onNavigate}>
                             See all {formatNumber(flagged_order_count)} flagged orders
                         </Anchor>
                     </li>

@@ -1,9 +1,8 @@
 import { Anchor } from "@mantine/core";
 import { formatCount } from "@sambang/domain/formats";
 import { Link } from "react-router";
-import { useApiQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useApiQuery } from "../../Api/queries.js";
 import { Notice } from "../../Components/Notice.jsx";
-import { AUTO_REFRESH } from "../orders/orderRefresh.js";
 
 /** Warns of batches whose orders count as exported although nobody has received their file. */
 export const MissedDownloadNotice = ({ onNavigate, ...noticeProps }) => {

@@ -2,10 +2,10 @@ import { ActionIcon, Button, Group, Menu } from "@mantine/core";
 import { mdiClose, mdiFilterVariant } from "@mdi/js";
 import { Fragment } from "react";
 import { Icon } from "../../Components/Icon.jsx";
-import { SalespersonSelect } from "../../Components/SalespersonSelect.jsx";
 import { DateRangeFilter } from "../../Components/table/DateRangeFilter.jsx";
 import { FilterBar } from "../../Components/table/FilterBar.jsx";
 import { FilterChips } from "../../Components/table/FilterChips.jsx";
+import { SalespersonFilter } from "../../Components/table/SalespersonFilter.jsx";
 import { SearchInput } from "../../Components/table/SearchInput.jsx";
 import { EXTRA_FILTER_GROUPS, listExtraFilters } from "./extraFilters.js";
 import { ORDER_STATUSES } from "./orderStatuses.js";
@@ -64,12 +64,7 @@ export const OrderFilterBar = ({ urlState, dateRange, list }) => {
             <SearchInput urlState={urlState} placeholder="Order number or customer" />
             <ExtraFilterMenu onChange={setValues} />
             <DateRangeFilter {...dateRange} />
-            <SalespersonSelect
-                aria-label="Filter by salesperson"
-                emptyLabel="All salespeople"
-                value={values.salesperson_id}
-                onChange={salesperson_id => setValues({ salesperson_id })}
-            />
+            <SalespersonFilter urlState={urlState} />
             <FilterChips
                 label="Status"
                 options={statusOptions}

@@ -1,6 +1,5 @@
 import { Text } from "@mantine/core";
 import {
-    formatMoney,
     formatNumber,
     formatPercent,
     formatQuantity,
@@ -10,6 +9,7 @@ import { findLineFlags, OrderFlag } from "@sambang/domain/orderFlags";
 import { splitQtyBase } from "@sambang/domain/quantities";
 import { StatusBadge } from "../../Components/StatusBadge.jsx";
 import { RowTable } from "../../Components/table/RowTable.jsx";
+import { TotalAmount } from "../../Components/TotalAmount.jsx";
 
 const ValueWithCaption = ({ value, caption }) => (
     <>
@@ -90,11 +90,7 @@ const buildColumns = order => {
             key: "line_total",
             header: "Line total",
             align: "right",
-            render: line => (
-                <Text span inherit fw={600}>
-                    {formatMoney(line.line_total)}
-                </Text>
-            ),
+            render: line => <TotalAmount amount={line.line_total} />,
         },
     ];
 };

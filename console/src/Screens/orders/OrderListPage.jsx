@@ -2,7 +2,7 @@ import { Button } from "@mantine/core";
 import { mdiClipboardTextOutline } from "@mdi/js";
 import { useLocation, useNavigate, Link } from "react-router";
 import { downloadFile } from "../../Api/downloadFile.js";
-import { useListQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useListQuery } from "../../Api/queries.js";
 import { Card } from "../../Components/Card.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
 import { FileFormatMenu } from "../../Components/FileFormatMenu.jsx";
@@ -16,7 +16,6 @@ import { MissedDownloadNotice } from "../exports/MissedDownloadNotice.jsx";
 import { buildOrderColumns } from "./orderColumns.jsx";
 import { OrderFilterBar } from "./OrderFilterBar.jsx";
 import { OrderListTotal } from "./OrderListTotal.jsx";
-import { AUTO_REFRESH } from "./orderRefresh.js";
 import { PrintLink } from "./PrintLink.jsx";
 import { useOrderFilters } from "./useOrderFilters.js";
 

@@ -1,13 +1,12 @@
 import { Text } from "@mantine/core";
-import { formatCount, formatMoney } from "@sambang/domain/formats";
+import { formatCount } from "@sambang/domain/formats";
+import { TotalAmount } from "../../Components/TotalAmount.jsx";
 
 export const OrderListTotal = ({ list, status }) => (
     <Text>
         {formatCount(list.total_count, "order")} ·{" "}
         {status === "synced" ? (
-            <Text span fw={600}>
-                {formatMoney(list.grand_total)}
-            </Text>
+            <TotalAmount amount={list.grand_total} />
         ) : (
             <Text span c="dimmed">
                 not in totals or exports

@@ -1,7 +1,9 @@
 import { Anchor, Box, Flex, Text } from "@mantine/core";
-import { formatMoney, formatNumber } from "@sambang/domain/formats";
+import { formatNumber } from "@sambang/domain/formats";
 import { Link } from "react-router";
 import { NameWithCode } from "../../Components/NameWithCode.jsx";
+import { isSingleDayRange } from "../../Components/table/dateRanges.js";
+import { TotalAmount } from "../../Components/TotalAmount.jsx";
 import { ExportBadge } from "./ExportBadge.jsx";
 import { FlagBadge } from "./FlagBadge.jsx";
 
@@ -39,11 +41,7 @@ const TOTAL_COLUMN = {
     key: "grand_total",
     header: "Grand total",
     align: "right",
-    render: order => (
-        <Text span inherit fw={600}>
-            {formatMoney(order.grand_total)}
-        </Text>
-    ),
+    render: order => <TotalAmount amount={order.grand_total} />,
 };
 
 const REASON_COLUMN = {
@@ -72,7 +70,7 @@ const STATUS_COLUMNS = {
 
 /** Returns the columns for a list with `filters`. `dates` comes from useDates. */
 export const buildOrderColumns = ({ filters, dates, linkState }) => {
-    const isSingleDay = filters.from !== "" && filters.from === filters.to;
+    const isSingleDay = isSingleDayRange(filters);
     const formatOrderTime = isSingleDay ? dates.formatTime : dates.formatDateTime;
     return [
         {

@@ -2,6 +2,7 @@ import { Button } from "@mantine/core";
 import { formatCount } from "@sambang/domain/formats";
 import { Link } from "react-router";
 import { Dialog } from "../../Components/Dialog.jsx";
+import { buildActiveCustomerListPath } from "../../Routes/listPaths.js";
 
 export const PriceListInUseDialog = ({ priceList, onClose }) => (
     <Dialog
@@ -14,7 +15,7 @@ export const PriceListInUseDialog = ({ priceList, onClose }) => (
                 </Button>
                 <Button
                     component={Link}
-                    to={`/customers?price_list_id=${priceList.id}&active=true`}
+                    to={buildActiveCustomerListPath({ price_list_id: priceList.id })}
                 >
                     Show customers
                 </Button>

@@ -1,6 +1,6 @@
 import { mdiAccountGroupOutline } from "@mdi/js";
 import { formatCount } from "@sambang/domain/formats";
-import { useListQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useListQuery } from "../../Api/queries.js";
 import { AddButton } from "../../Components/AddButton.jsx";
 import { Card } from "../../Components/Card.jsx";
 import { EmptyState } from "../../Components/EmptyState.jsx";
@@ -16,9 +16,6 @@ import { useSalespersonActions } from "./useSalespersonActions.jsx";
 
 const URL_DEFAULTS = { search: "", status: "", sort: "code", direction: "asc" };
 
-// Activations and syncs come from the phones while the page is open.
-const REFETCH_INTERVAL_MS = 15_000;
-
 const STATUS_OPTIONS = [
     { value: "", label: "All" },
     { value: "active", label: "Active" },
@@ -28,9 +25,7 @@ const STATUS_OPTIONS = [
 
 export const SalespersonListPage = () => {
     const urlState = useUrlState(URL_DEFAULTS);
-    const query = useListQuery("/salespeople", urlState.values, {
-        refetchInterval: REFETCH_INTERVAL_MS,
-    });
+    const query = useListQuery("/salespeople", urlState.values, AUTO_REFRESH);
     const { actions, dialog } = useSalespersonActions();
 
     return (

@@ -1,9 +1,9 @@
 import { passwordChangeSchema } from "@sambang/domain/schemas/account";
 import { api } from "../../Api/client.js";
 import { FormDrawer } from "../../Components/forms/FormDrawer.jsx";
+import { NewPasswordField } from "../../Components/forms/NewPasswordField.jsx";
 import { PasswordField } from "../../Components/forms/PasswordField.jsx";
 import { Notice } from "../../Components/Notice.jsx";
-import { NewPasswordField } from "./NewPasswordField.jsx";
 
 export const PasswordChangeDrawer = ({ onClose }) => (
     <FormDrawer

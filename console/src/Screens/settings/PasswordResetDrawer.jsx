@@ -1,8 +1,8 @@
 import { staffPasswordSchema } from "@sambang/domain/schemas/account";
 import { api } from "../../Api/client.js";
 import { FormDrawer } from "../../Components/forms/FormDrawer.jsx";
+import { NewPasswordField } from "../../Components/forms/NewPasswordField.jsx";
 import { Notice } from "../../Components/Notice.jsx";
-import { NewPasswordField } from "./NewPasswordField.jsx";
 
 export const PasswordResetDrawer = ({ account, onClose }) => (
     <FormDrawer

@@ -1,9 +1,9 @@
 import { staffCreateSchema } from "@sambang/domain/schemas/account";
 import { api } from "../../Api/client.js";
 import { FormDrawer } from "../../Components/forms/FormDrawer.jsx";
+import { NewPasswordField } from "../../Components/forms/NewPasswordField.jsx";
 import { TextField } from "../../Components/forms/TextField.jsx";
 import { Notice } from "../../Components/Notice.jsx";
-import { NewPasswordField } from "./NewPasswordField.jsx";
 
 export const StaffCreateDrawer = ({ onClose }) => (
     <FormDrawer

@@ -1,11 +1,10 @@
 import { formatCount } from "@sambang/domain/formats";
 import { VISIT_DAY_NAMES } from "@sambang/domain/visits";
-import { useListQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useListQuery } from "../../Api/queries.js";
 import { NameWithCode } from "../../Components/NameWithCode.jsx";
 import { DataTable } from "../../Components/table/DataTable.jsx";
 import { FilterChips } from "../../Components/table/FilterChips.jsx";
 import { useDates } from "../../Hooks/useDates.js";
-import { AUTO_REFRESH } from "../orders/orderRefresh.js";
 import { RouteEmptyState } from "./RouteEmptyState.jsx";
 import { useVisitFilters } from "./useVisitFilters.js";
 import { VisitFilterBar } from "./VisitFilterBar.jsx";

@@ -1,6 +1,6 @@
-import { SalespersonSelect } from "../../Components/SalespersonSelect.jsx";
 import { DateRangeFilter } from "../../Components/table/DateRangeFilter.jsx";
 import { FilterBar } from "../../Components/table/FilterBar.jsx";
+import { SalespersonFilter } from "../../Components/table/SalespersonFilter.jsx";
 import { SearchInput } from "../../Components/table/SearchInput.jsx";
 
 /** `children` are the filters of one tab. */
@@ -8,12 +8,7 @@ export const VisitFilterBar = ({ urlState, dateRange, children }) => (
     <FilterBar>
         <SearchInput urlState={urlState} placeholder="Customer" />
         <DateRangeFilter {...dateRange} />
-        <SalespersonSelect
-            aria-label="Salesperson"
-            emptyLabel="All salespeople"
-            value={urlState.values.salesperson_id}
-            onChange={salesperson_id => urlState.setValues({ salesperson_id })}
-        />
+        <SalespersonFilter urlState={urlState} />
         {children}
     </FilterBar>
 );

@@ -1,12 +1,12 @@
 import { Button } from "@mantine/core";
 import { mdiWalk } from "@mdi/js";
 import { formatCount } from "@sambang/domain/formats";
-import { useListQuery } from "../../Api/queries.js";
+import { AUTO_REFRESH, useListQuery } from "../../Api/queries.js";
 import { EmptyState } from "../../Components/EmptyState.jsx";
 import { AllDatesButton } from "../../Components/table/AllDatesButton.jsx";
 import { DataTable } from "../../Components/table/DataTable.jsx";
+import { isSingleDayRange } from "../../Components/table/dateRanges.js";
 import { useDates } from "../../Hooks/useDates.js";
-import { AUTO_REFRESH } from "../orders/orderRefresh.js";
 import { OutcomeFilters } from "./OutcomeFilters.jsx";
 import { useVisitFilters } from "./useVisitFilters.js";
 import { buildVisitColumns } from "./visitColumns.jsx";
@@ -20,7 +20,7 @@ export const VisitList = () => {
         { ...filters, page, result, no_order_reason },
         AUTO_REFRESH,
     );
-    const isSingleDay = filters.from !== "" && filters.from === filters.to;
+    const isSingleDay = isSingleDayRange(filters);
     const columns = buildVisitColumns(useDates(), { isSingleDay });
     return (
         <>

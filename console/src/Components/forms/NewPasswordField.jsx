@@ -1,5 +1,5 @@
 import { MIN_PASSWORD_LENGTH } from "@sambang/domain/limits";
-import { PasswordField } from "../../Components/forms/PasswordField.jsx";
+import { PasswordField } from "./PasswordField.jsx";
 
 export const NewPasswordField = props => (
     <PasswordField
