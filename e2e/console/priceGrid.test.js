@@ -1,6 +1,7 @@
 import { listUnitPrices } from "@sambang/dev/testing/prices";
 import { expectAccessible } from "./support/accessibility.js";
 import {
+    chooseRowAction,
     clickDialogButton,
     failRequests,
     getBodyRows,
@@ -114,6 +115,16 @@ test("keeps the edits when the save fails", async ({ page, company }) => {
 
     await expect(page.getByRole("alert")).toContainText("Something went wrong on the server");
     await expect(getPriceInput(page, "Minyak Goreng")).toHaveValue("900");
+});
+
+test("keeps the edits when a drawer's code cannot be loaded", async ({ page, company }) => {
+    await page.route("**/assets/PriceListDrawer-*.js", route => route.abort());
+    await page.keyboard.type("900");
+
+    await chooseRowAction(page, company.priceList.name, "Rename");
+    await expect(page.getByRole("alert")).toContainText("Part of this page could not be loaded");
+
+    expect(await savePrices(page, company)).toEqual([900, null, null]);
 });
 
 test("asks before a sign-out loses the edits", async ({ page, company }) => {

@@ -1,4 +1,4 @@
-import { Table, UnstyledButton } from "@mantine/core";
+import { rem, Table, UnstyledButton } from "@mantine/core";
 import { mdiArrowDown, mdiArrowUp, mdiUnfoldMoreHorizontal } from "@mdi/js";
 import { Icon } from "../Icon.jsx";
 import classes from "./RowTable.module.css";
@@ -8,21 +8,17 @@ const ARIA_SORT_VALUES = { asc: "ascending", desc: "descending" };
 
 export const ColumnHeader = ({ column, sorting, onSort }) => {
     const { key, header, align, width, isSortable } = column;
+    const cellProps = {
+        scope: "col",
+        "data-align": align,
+        style: { "--column-width": rem(width) },
+    };
     if (!isSortable) {
-        return (
-            <Table.Th scope="col" data-align={align} w={{ sm: width }}>
-                {header}
-            </Table.Th>
-        );
+        return <Table.Th {...cellProps}>{header}</Table.Th>;
     }
     const direction = sorting.sort === key ? sorting.direction : undefined;
     return (
-        <Table.Th
-            scope="col"
-            data-align={align}
-            w={{ sm: width }}
-            aria-sort={ARIA_SORT_VALUES[direction]}
-        >
+        <Table.Th {...cellProps} aria-sort={ARIA_SORT_VALUES[direction]}>
             <UnstyledButton
                 className={classes.sortButton}
                 onClick={() =>

@@ -77,6 +77,10 @@
         height: 2.6875rem;
     }
 
+    .headerRow > [scope="col"] {
+        width: var(--column-width);
+    }
+
     .table [data-align="right"] {
         text-align: right;
         white-space: nowrap;

@@ -1,13 +1,15 @@
 import { Center, Skeleton, Text } from "@mantine/core";
-import { lazy, Suspense } from "react";
 import { Card } from "../../Components/Card.jsx";
-
-const OrderValueChart = lazy(async () => {
-    const chartModule = await import("./OrderValueChart.jsx");
-    return { default: chartModule.OrderValueChart };
-});
+import { createLazyComponent } from "../../Components/createLazyComponent.jsx";
 
 const CHART_HEIGHT = 176;
+
+const OrderValueChart = createLazyComponent(
+    () => import("./OrderValueChart.jsx"),
+    "OrderValueChart",
+    <Skeleton height={CHART_HEIGHT} role="status" aria-label="Loading" />,
+);
+
 const UNITS = [
     { name: "billion", size: 1_000_000_000 },
     { name: "million", size: 1_000_000 },
@@ -38,11 +40,7 @@ export const OrderValueCard = ({ dailyTotals }) => {
                 </Text>
             }
         >
-            <Suspense
-                fallback={<Skeleton height={CHART_HEIGHT} role="status" aria-label="Loading" />}
-            >
-                <OrderValueChart dailyTotals={dailyTotals} unit={unit} height={CHART_HEIGHT} />
-            </Suspense>
+            <OrderValueChart dailyTotals={dailyTotals} unit={unit} height={CHART_HEIGHT} />
         </Card>
     );
 };
