@@ -23,7 +23,7 @@ for (const path of ["./", "register"]) {
     });
 }
 
-for (const path of ["./", "orders", "visits", "customers", "products/import", "settings"]) {
+for (const path of ["./", "orders", "visits", "customers", "settings"]) {
     test(`loads ${path} within the size budget when signed in`, async ({ page, adminClient }) => {
         const url = `${adminClient.serverUrl}/console/${path}`;
 

@@ -17,9 +17,8 @@ import { Form, NavLink } from "react-router";
 import { Brand } from "../Components/Brand.jsx";
 import { Icon } from "../Components/Icon.jsx";
 import { useSession } from "../Hooks/useSession.js";
+import { ROLE_LABELS } from "../Screens/settings/accountRoles.js";
 import classes from "./Sidebar.module.css";
-
-const ROLE_LABELS = { owner: "Owner", staff: "Staff" };
 
 export const Sidebar = ({ onNavigate }) => {
     const { admin, distributor } = useSession();

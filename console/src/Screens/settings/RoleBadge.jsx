@@ -1,9 +1,8 @@
 import { StatusBadge } from "../../Components/StatusBadge.jsx";
-import { isOwnerAccount } from "./isOwnerAccount.js";
+import { isOwnerAccount, ROLE_LABELS } from "./accountRoles.js";
 
-export const RoleBadge = ({ account }) =>
-    isOwnerAccount(account) ? (
-        <StatusBadge tone="info">Owner</StatusBadge>
-    ) : (
-        <StatusBadge>Staff</StatusBadge>
-    );
+export const RoleBadge = ({ account }) => (
+    <StatusBadge tone={isOwnerAccount(account) ? "info" : "neutral"}>
+        {ROLE_LABELS[account.role]}
+    </StatusBadge>
+);

@@ -2,8 +2,8 @@ import { SimpleGrid, Stack } from "@mantine/core";
 import { PageHeader } from "../../Components/PageHeader.jsx";
 import { useSession } from "../../Hooks/useSession.js";
 import { AccountCard } from "./AccountCard.jsx";
+import { isOwnerAccount } from "./accountRoles.js";
 import { CompanyCard } from "./CompanyCard.jsx";
-import { isOwnerAccount } from "./isOwnerAccount.js";
 import { StaffCard } from "./StaffCard.jsx";
 
 export const SettingsPage = () => {

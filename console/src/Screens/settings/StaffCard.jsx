@@ -7,7 +7,7 @@ import { QueryContent } from "../../Components/QueryContent.jsx";
 import { SkeletonRows } from "../../Components/SkeletonRows.jsx";
 import { RowTable } from "../../Components/table/RowTable.jsx";
 import { useDates } from "../../Hooks/useDates.js";
-import { isOwnerAccount } from "./isOwnerAccount.js";
+import { isOwnerAccount } from "./accountRoles.js";
 import { RoleBadge } from "./RoleBadge.jsx";
 import { StaffCreateDrawer } from "./settingsDrawers.js";
 import { StaffMenu } from "./StaffMenu.jsx";
