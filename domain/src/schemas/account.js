@@ -1,11 +1,10 @@
 import Joi from "joi";
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "../limits.js";
+import { DEFAULT_TIME_ZONE } from "../timeZones.js";
 import { createTextField, discountPctField, nameField } from "./fields.js";
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TIME_ZONE_LENGTH = 64;
-
-export const DEFAULT_TIME_ZONE = "Asia/Jakarta";
 
 const emailField = createTextField(MAX_EMAIL_LENGTH)
     .lowercase()
