@@ -11,12 +11,12 @@ const IS_ORDER_OF_VISIT = sql`
     orders.visit_id = visits.id AND orders.salesperson_id = visits.salesperson_id`;
 
 // Not EXISTS, for which the planner may hash the orders of every date and distributor.
-const COUNTED_ORDER_COUNT = sql`(
-    SELECT count(*) FROM orders WHERE ${IS_ORDER_OF_VISIT} AND ${IS_COUNTED_ORDER}
+const HAS_COUNTED_ORDER = sql`(
+    SELECT true FROM orders WHERE ${IS_ORDER_OF_VISIT} AND ${IS_COUNTED_ORDER} LIMIT 1
 )`;
 
 const VISIT_RESULT = sql`CASE
-    WHEN ${COUNTED_ORDER_COUNT} > 0 THEN 'ordered'
+    WHEN ${HAS_COUNTED_ORDER} THEN 'ordered'
     WHEN outcome = 'ordered' THEN 'order_not_counted'
     ELSE outcome
 END`;
