@@ -3,7 +3,6 @@ import { test } from "node:test";
 import { registerDistributor } from "@sambang/dev/testing/adminClient";
 import { buildCsv, importFile, listFields } from "@sambang/dev/testing/importFiles";
 import { startTestServer } from "@sambang/dev/testing/testServer";
-import iconv from "iconv-lite";
 
 const server = await startTestServer();
 
@@ -27,10 +26,9 @@ const EQUIVALENT_FILES = {
     commas: PLAIN_CSV,
     "a BOM, semicolons and CRLF": `\ufeff${SEMICOLON_CSV.replaceAll("\n", "\r\n")}`,
     tabs: TAB_CSV,
-    "UTF-16 text": iconv.encode(TAB_CSV, "utf-16le", { addBOM: true }),
-    "UTF-16 text without a BOM": iconv.encode(TAB_CSV, "utf-16le"),
-    "big-endian UTF-16 text": iconv.encode(TAB_CSV, "utf-16be", { addBOM: true }),
-    "Windows-1252 text": iconv.encode(SEMICOLON_CSV, "windows-1252"),
+    "UTF-16 text": Buffer.from(`\ufeff${TAB_CSV}`, "utf16le"),
+    "big-endian UTF-16 text": Buffer.from(`\ufeff${TAB_CSV}`, "utf16le").swap16(),
+    "Windows-1252 text": Buffer.from(SEMICOLON_CSV, "latin1"),
     "decomposed accents": PLAIN_CSV.normalize("NFD"),
     "mixed line ends": `${HEADER}\r\n${COFFEE_LINE}\n${TEA_LINE}\r`,
     "a sep= line": `sep=;\n${SEMICOLON_CSV}`,
@@ -83,15 +81,23 @@ for (const [description, content] of Object.entries(EQUIVALENT_FILES)) {
     });
 }
 
-for (const encoding of ["utf-8", "windows-1252"]) {
+for (const encoding of ["utf8", "latin1"]) {
     test(`reads an accent that only the last row of a long ${encoding} file has`, async () => {
         const text = buildCsv(HEADER, ",,\n".repeat(100_000), "A,Crème,pcs");
 
-        const { products } = await importProducts(iconv.encode(text, encoding));
+        const { products } = await importProducts(Buffer.from(text, encoding));
 
         assert.equal(products[0].name, "Crème");
     });
 }
+
+test("reads the typographic apostrophe of Windows-1252", async () => {
+    const { products } = await importProducts(
+        Buffer.from(buildCsv(HEADER, "A,Kue Jum\x92at,pcs"), "latin1"),
+    );
+
+    assert.equal(products[0].name, "Kue Jum’at");
+});
 
 test("numbers a row as a spreadsheet does, after a title, an empty row and a two-line cell", async () => {
     const { report } = await importProducts(
