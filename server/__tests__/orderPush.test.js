@@ -93,6 +93,16 @@ for (const [field, overrides] of [
     });
 }
 
+test("refuses an order that has one product twice", async () => {
+    const { phoneClient, customer, product } = await createCompanyWithPhone(server.url);
+
+    const order = buildOrder({ customer, lines: [{ product }, { product }] });
+
+    await assert.rejects(phoneClient.postOrder(order), {
+        message: "lines[1] contains a duplicate value",
+    });
+});
+
 test("refuses an order for another distributor's product", async () => {
     const { phoneClient, customer } = await createCompanyWithPhone(server.url);
     const { product } = await createCompany(server.url);

@@ -30,11 +30,11 @@ const orderLineSchema = Joi.object({
     line_total: amountField.required(),
 }).unknown();
 
-const orderLinesSchema = Joi.array()
-    .items(orderLineSchema)
-    .min(1)
-    .unique("id")
-    .unique("product_id");
+// unique("id") would compare invalid, deeply nested ids recursively and overflow the stack.
+const isRepeatedLine = (first, second) =>
+    first?.id === second?.id || first?.product_id === second?.product_id;
+
+const orderLinesSchema = Joi.array().items(orderLineSchema).min(1).unique(isRepeatedLine);
 
 // Unknown keys are allowed, so that an order from a newer app is not rejected by an older server.
 const orderSchema = Joi.object({
