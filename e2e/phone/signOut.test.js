@@ -105,6 +105,16 @@ test.each([
     },
 );
 
+test("still shows the reason for a forced sign-out after a restart", async () => {
+    const fixture = await startPhoneWithQueuedOrder();
+    await resetDevice(fixture);
+    await fixture.phone.setAirplaneMode(false);
+
+    await fixture.phone.launchApp();
+
+    expect(await screen.findByText(/^This phone is no longer linked/)).toBeOnTheScreen();
+});
+
 test("refreshes an expired session token without signing out", async () => {
     const { phone } = await startPhoneWithQueuedOrder();
     const { sessionStore } = phone.getServices();

@@ -11,6 +11,7 @@ import {
 import { countStoredPendingOrders } from "./orderStore.js";
 
 const SESSION_KEY = "session";
+const SIGN_OUT_CODE_KEY = "sign-out-code";
 const MIN_VERSION_KEY = "min-version";
 
 export const createSessionStore = ({ asyncStorage, generateId, appVersion }) => {
@@ -31,11 +32,10 @@ export const createSessionStore = ({ asyncStorage, generateId, appVersion }) => 
         isUpdateRequired: minVersion !== null && compare(appVersion, minVersion, "<"),
     });
 
-    const writeValue = (key, value) =>
-        mutex.runExclusive(() => storage.writeValues({ [key]: value }));
+    const writeValues = values => mutex.runExclusive(() => storage.writeValues(values));
 
-    // For a value that the server repeats after a restart. Full storage must not stop the push.
-    const writeRecoverableValue = (key, value) => writeValue(key, value).catch(() => {});
+    // For values that the server repeats after a restart. Full storage must not stop the push.
+    const writeRecoverableValues = values => writeValues(values).catch(() => {});
 
     const isCurrentSession = session =>
         store.getState().session?.refresh_token === session.refresh_token;
@@ -45,15 +45,19 @@ export const createSessionStore = ({ asyncStorage, generateId, appVersion }) => 
 
         loadSession: async () => {
             const deviceId = await openInstallation(asyncStorage, generateId);
-            const values = await storage.readValues([SESSION_KEY, MIN_VERSION_KEY]);
-            const [session, minVersion] = values.map(value =>
+            const values = await storage.readValues([
+                SESSION_KEY,
+                SIGN_OUT_CODE_KEY,
+                MIN_VERSION_KEY,
+            ]);
+            const [session, signOutCode, minVersion] = values.map(value =>
                 value === UNREADABLE ? null : value,
             );
-            store.setState({ deviceId, session, ...buildVersionState(minVersion) });
+            store.setState({ deviceId, session, signOutCode, ...buildVersionState(minVersion) });
         },
 
         beginSession: async session => {
-            await writeValue(SESSION_KEY, session);
+            await writeValues({ [SESSION_KEY]: session, [SIGN_OUT_CODE_KEY]: null });
             store.setState({ session, signOutCode: null });
         },
 
@@ -61,7 +65,7 @@ export const createSessionStore = ({ asyncStorage, generateId, appVersion }) => 
         saveSessionToken: async (session, session_token) => {
             if (isCurrentSession(session)) {
                 store.setState({ session: { ...session, session_token } });
-                await writeRecoverableValue(SESSION_KEY, store.getState().session);
+                await writeRecoverableValues({ [SESSION_KEY]: store.getState().session });
             }
         },
 
@@ -69,14 +73,17 @@ export const createSessionStore = ({ asyncStorage, generateId, appVersion }) => 
         endSession: async (session, signOutCode = null) => {
             if (isCurrentSession(session)) {
                 store.setState({ session: null, signOutCode });
-                await writeRecoverableValue(SESSION_KEY, null);
+                await writeRecoverableValues({
+                    [SESSION_KEY]: null,
+                    [SIGN_OUT_CODE_KEY]: signOutCode,
+                });
             }
         },
 
         saveMinVersion: async minVersion => {
             if (minVersion !== store.getState().minVersion) {
                 store.setState(buildVersionState(minVersion));
-                await writeRecoverableValue(MIN_VERSION_KEY, minVersion);
+                await writeRecoverableValues({ [MIN_VERSION_KEY]: minVersion });
             }
         },
 
