@@ -140,3 +140,13 @@ test("offers another try when storage cannot be opened", async () => {
 
     expect(await screen.findByRole("button", { name: "Activate" })).toBeOnTheScreen();
 });
+
+test("asks for no PIN in a build without a server address", async () => {
+    const phone = await openFreshInstall();
+
+    await phone.launchApp({ serverUrl: null });
+    await act(phone.getServices().startApp);
+
+    expect(screen.getByText("No server address")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Activation PIN")).not.toBeOnTheScreen();
+});

@@ -5,9 +5,11 @@ import { Button } from "./Button.jsx";
 import { IconTile } from "./IconTile.jsx";
 import { Text } from "./Text.jsx";
 
-/** A full-screen message with a single action. */
+/** A full-screen message with at most one action. */
 export const BlockingMessage = ({ icon, title, message, actionLabel, onAction, children }) => (
-    <BrandScreen footer={<Button label={actionLabel} variant="inverse" onPress={onAction} />}>
+    <BrandScreen
+        footer={onAction && <Button label={actionLabel} variant="inverse" onPress={onAction} />}
+    >
         <View style={styles.message}>
             <IconTile icon={icon} tone="inverse" size={96} isRound />
             <Text role="heading" variant="display" weight="semiBold" color="inverse" align="center">

@@ -1,7 +1,8 @@
 import { Platform } from "react-native";
 
-// Set the server address and the App Store link before building a release.
-const RELEASE_SERVER_URL = "https://sambang.example.com";
+// Set the server address and the App Store link before building a release. The address has no
+// default, because Activation sends PINs to it.
+const RELEASE_SERVER_URL = null;
 const APP_STORE_URL = "https://apps.apple.com/app/sambang";
 const PLAY_STORE_URL = "https://play.google.com/store/apps/details?id=com.sambang.sales";
 

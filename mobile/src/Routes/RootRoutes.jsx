@@ -4,6 +4,7 @@ import { useServices } from "../Hooks/useServices.js";
 import { ActivationScreen } from "../Screens/activation/ActivationScreen.jsx";
 import { FirstSyncScreen } from "../Screens/activation/FirstSyncScreen.jsx";
 import { LaunchScreen } from "../Screens/activation/LaunchScreen.jsx";
+import { MissingServerScreen } from "../Screens/activation/MissingServerScreen.jsx";
 import { StartFailureScreen } from "../Screens/activation/StartFailureScreen.jsx";
 import { UpdateRequiredScreen } from "../Screens/activation/UpdateRequiredScreen.jsx";
 import { MainStack } from "./MainStack.jsx";
@@ -15,10 +16,13 @@ const AccountRoutes = () => {
 
 /** Each gate replaces the navigator, so neither Back nor a gesture can get past it. */
 export const RootRoutes = () => {
-    const { appStore, sessionStore } = useServices();
+    const { appStore, sessionStore, serverUrl } = useServices();
     const { isStarted, startError, account } = useStore(appStore);
     const isUpdateRequired = useStore(sessionStore, state => state.isUpdateRequired);
 
+    if (!serverUrl) {
+        return <MissingServerScreen />;
+    }
     if (startError) {
         return <StartFailureScreen />;
     }
