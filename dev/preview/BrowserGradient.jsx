@@ -1,7 +1,5 @@
 import { View } from "react-native";
 
-export const BrowserGradient = ({ colors, style, children }) => (
-    <View style={[style, { backgroundImage: `linear-gradient(${colors.join(", ")})` }]}>
-        {children}
-    </View>
+export const BrowserGradient = ({ colors, style }) => (
+    <View style={[style, { backgroundImage: `linear-gradient(${colors.join(", ")})` }]} />
 );

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
+import { GradientView } from "../../Components/GradientView.jsx";
 import { Text } from "../../Components/Text.jsx";
-import { brandGradient, spacing } from "../../Config/theme.js";
+import { spacing } from "../../Config/theme.js";
 import { useSession } from "../../Hooks/useAccount.js";
-import { useNativeViews } from "../../Hooks/useServices.js";
 import { useStartOf } from "../../Hooks/useStartOf.js";
 
 const CARD_OVERLAP = 44;
@@ -16,19 +16,18 @@ const getGreeting = hour => {
 
 /** Extends past the margins of ScrollContent, and behind the top of the card that follows it. */
 export const Greeting = () => {
-    const { Gradient } = useNativeViews();
     const { salesperson } = useSession();
     const hour = new Date(useStartOf("hour")).getHours();
 
     return (
-        <Gradient colors={brandGradient} style={styles.gradient}>
+        <GradientView style={styles.gradient}>
             <Text role="heading" variant="headline" color="inverse" numberOfLines={2}>
                 {getGreeting(hour)},{" "}
                 <Text variant="headline" color="accent">
                     {salesperson.name}
                 </Text>
             </Text>
-        </Gradient>
+        </GradientView>
     );
 };
 
