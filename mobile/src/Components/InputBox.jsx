@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, inputText, radii, sizes, spacing } from "../Config/theme.js";
 import { Icon } from "./Icon.jsx";
 import { MAX_FONT_SCALE } from "./Text.jsx";
+import { TextInput } from "./TextInput.jsx";
 
 /** An outlined TextInput between an optional `icon` and an optional `trailing` element. */
 export const InputBox = ({ icon, trailing, hasError = false, onFocus, onBlur, ...inputProps }) => {
@@ -22,8 +23,6 @@ export const InputBox = ({ icon, trailing, hasError = false, onFocus, onBlur, ..
             {icon && <Icon name={icon} size={22} style={styles.icon} />}
             <TextInput
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                placeholderTextColor={colors.placeholder}
-                cursorColor={colors.primary}
                 onFocus={handleFocus}
                 onBlur={handleBlur}
                 style={[styles.input, inputProps.multiline && styles.multiline]}

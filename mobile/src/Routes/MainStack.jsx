@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Keyboard } from "react-native";
 import { colors } from "../Config/theme.js";
 import { CustomerDetailScreen } from "../Screens/customers/CustomerDetailScreen.jsx";
 import { NewsDetailScreen } from "../Screens/news/NewsDetailScreen.jsx";
@@ -15,9 +16,12 @@ const NAVIGATION_THEME = {
     colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
 };
 
+// KeyboardAvoidingView ignores a keyboard that was open before its screen mounted.
+const SCREEN_LISTENERS = { blur: () => Keyboard.dismiss() };
+
 export const MainStack = () => (
     <NavigationContainer theme={NAVIGATION_THEME}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={SCREEN_LISTENERS}>
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
             <Stack.Screen name="Visit" component={VisitScreen} />

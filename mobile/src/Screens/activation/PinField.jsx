@@ -1,7 +1,8 @@
 import { PIN_LENGTH } from "@sambang/domain/limits";
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LabelledField } from "../../Components/LabelledField.jsx";
+import { TextInput } from "../../Components/TextInput.jsx";
 import { colors, radii, sizes, spacing } from "../../Config/theme.js";
 
 const DIGIT_INDEXES = Array.from({ length: PIN_LENGTH }, (_, index) => index);

@@ -1,8 +1,9 @@
 import { useRef } from "react";
-import { Pressable, StyleSheet, TextInput, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Icon } from "../../../Components/Icon.jsx";
 import { Row } from "../../../Components/Row.jsx";
 import { Text } from "../../../Components/Text.jsx";
+import { TextInput } from "../../../Components/TextInput.jsx";
 import { Touchable } from "../../../Components/Touchable.jsx";
 import {
     colors,
@@ -56,9 +57,7 @@ const UnitStepper = ({ unit, canDecrease, onStep, onSubmitEditing, ...fieldProps
                     aria-label={`Quantity in ${unit.name}`}
                     inputMode="numeric"
                     enterKeyHint="done"
-
                     maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
-                    cursorColor={colors.primary}
                     onSubmitEditing={onSubmitEditing}
                     style={styles.input}
                     {...inputProps}
