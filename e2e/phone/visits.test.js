@@ -1,5 +1,6 @@
 import { createManualClock } from "@sambang/dev/standIns/manualClock";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { countRenderRoots } from "./support/countRenders.js";
 import { DAY_MS } from "./support/fixedDate.js";
 import { fillField, openTab, pressBackInSheet, tapButton } from "./support/gestures.js";
 import {
@@ -95,6 +96,19 @@ describe("the note", () => {
         await tapButton("Resume");
 
         expect(await screen.findByLabelText("Note")).toHaveDisplayValue("Wants a rack");
+    });
+
+    test("does not render the covered screens at each keystroke", async () => {
+        const { visitStore } = (await startAtVisit()).phone.getAccount();
+
+        const renderCounts = await countRenderRoots(async () => {
+            await fillField("Note", "W");
+            await waitFor(() => expect(visitStore.listRecords()).toMatchObject([{ note: "W" }]));
+        });
+
+        expect(renderCounts).toHaveProperty("VisitScreen");
+        expect(renderCounts).not.toHaveProperty("CustomersScreen");
+        expect(renderCounts).not.toHaveProperty("RouteSection");
     });
 
     test("is saved again before the visit ends, after storage was full", async () => {

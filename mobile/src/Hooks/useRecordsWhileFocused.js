@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from "react";
 
 /**
  * Like useRecords, but a covered screen catches up only when it is shown again. Use it for the
- * order store, which changes on every tap in Order Entry.
+ * order and visit stores, which change on every tap in Order Entry and every keystroke of a note.
  */
 export const useRecordsWhileFocused = store => {
     const navigation = useNavigation();

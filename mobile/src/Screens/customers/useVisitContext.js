@@ -1,15 +1,16 @@
 import { useMemo } from "react";
 import { useAccount, useRecords } from "../../Hooks/useAccount.js";
-import { useOpenVisit } from "../../Hooks/useOpenVisit.js";
+import { useRecordsWhileFocused } from "../../Hooks/useRecordsWhileFocused.js";
 import { useToday } from "../../Hooks/useToday.js";
+import { isVisitOpen } from "../../Stores/visitStore.js";
 import { mapLastVisits } from "./routeSelectors.js";
 
 /** Returns `{ lastVisits, history, openVisit, today }`, which keeps its identity until one changes. */
 export const useVisitContext = () => {
     const { visitStore, historyStore } = useAccount();
-    const visits = useRecords(visitStore);
+    const visits = useRecordsWhileFocused(visitStore);
     const history = useRecords(historyStore);
-    const openVisit = useOpenVisit();
+    const openVisit = [...visits.values()].find(isVisitOpen);
     const today = useToday();
 
     return useMemo(

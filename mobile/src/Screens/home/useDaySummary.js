@@ -18,7 +18,7 @@ const filterOwnWorkOfToday = ({ orders, visits }, salespersonId, today) => {
 export const useDaySummary = () => {
     const { orderStore, visitStore, historyStore, voidStore, salespersonId } = useAccount();
     const orders = useRecordsWhileFocused(orderStore);
-    const visits = useRecords(visitStore);
+    const visits = useRecordsWhileFocused(visitStore);
     const history = useRecords(historyStore);
     const voids = useRecords(voidStore);
     const today = useToday();
