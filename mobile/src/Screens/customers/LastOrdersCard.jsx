@@ -21,18 +21,15 @@ const LastOrderRow = ({ order, today }) => {
     return (
         <Touchable onPress={() => openOrder(order)} style={styles.row}>
             <Row canWrap>
-                <Text weight="medium" style={styles.date}>
-                    {formatShortDate(order.ordered_at, today)}
-                </Text>
-                {order.status === OrderStatus.SYNCED ? (
+                <View>
+                    <Text weight="medium">{formatShortDate(order.ordered_at, today)}</Text>
                     <Text variant="caption" color="secondary">
                         {order.number}
                     </Text>
-                ) : (
-                    <OrderStatusBadge order={order} />
-                )}
+                </View>
                 <View style={styles.total}>
                     <Text variant="label">{formatMoney(order.grand_total)}</Text>
+                    {order.status !== OrderStatus.SYNCED && <OrderStatusBadge order={order} />}
                 </View>
             </Row>
         </Touchable>
@@ -80,6 +77,5 @@ export const LastOrdersCard = ({ customer, today }) => {
 const styles = StyleSheet.create({
     card: { paddingVertical: spacing.xs },
     row: { justifyContent: "center", minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
-    date: { minWidth: 52 },
     total: { flexGrow: 1, alignItems: "flex-end" },
 });
