@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../../Components/Icon.jsx";
 import { Text } from "../../Components/Text.jsx";
 import { Touchable } from "../../Components/Touchable.jsx";
-import { elevations, opacities, radii, spacing, tones } from "../../Config/theme.js";
+import { opacities, radii, spacing, tones } from "../../Config/theme.js";
 import { useAction } from "../../Hooks/useAction.js";
 
 /** A large tinted button. `tone` is a key of the theme's `tones`. */
@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
         gap: spacing.xs,
         padding: spacing.lg,
         borderRadius: radii.card,
-        ...elevations.card,
     },
     disabled: { opacity: opacities.disabled },
 });
