@@ -10,13 +10,9 @@ body {
     height: 100vh;
 }
 
-/* A phone has neither scrollbars that take space nor a focus ring around text. */
+/* A phone has neither scrollbars that take space nor a focus ring. */
 * {
     scrollbar-width: none;
-}
-
-input,
-textarea {
     outline: none;
 }
 

@@ -1,13 +1,10 @@
 import { readdir } from "node:fs/promises";
 import { chromium } from "@playwright/test";
 import { OperatorError, runCommand } from "@sambang/server/commands/runCommand";
-import { readSettings } from "@sambang/server/settings";
-import { startServer } from "@sambang/server/startServer";
 import { getChromiumLaunchOptions } from "../chromium.js";
-import { createTemporaryDatabase } from "../databases.js";
 import { loadDemoData } from "../demo/loadDemoData.js";
 import { startPreview } from "../preview/startPreview.js";
-import { buildServerEnvironment } from "../testing/serverEnvironment.js";
+import { runWithTemporaryServer } from "../testing/temporaryServer.js";
 import { openPreviewPhone } from "./previewPhone.js";
 
 const USAGE = "Usage: node dev/screenshots/capturePhone.js <output directory> [scene pattern]";
@@ -25,19 +22,11 @@ const listScenes = async () => {
     return scenes;
 };
 
-const captureScenes = async (scenes, outputDirectory) => {
-    const cleanupFunctions = [];
+const captureScenes = async (server, scenes, outputDirectory) => {
+    await loadDemoData(server);
+    const browser = await chromium.launch(getChromiumLaunchOptions());
+    const preview = await startPreview({ serverUrl: server.url });
     try {
-        const browser = await chromium.launch(getChromiumLaunchOptions());
-        cleanupFunctions.push(() => browser.close());
-        const database = await createTemporaryDatabase();
-        cleanupFunctions.push(database.drop);
-        const server = await startServer(readSettings(buildServerEnvironment(database.url)));
-        cleanupFunctions.push(server.stop);
-        const preview = await startPreview({ serverUrl: server.url });
-        cleanupFunctions.push(preview.stop);
-        await loadDemoData(server);
-
         for (const { name, runScene } of scenes) {
             console.log(name);
             const phone = await openPreviewPhone(browser, {
@@ -49,9 +38,8 @@ const captureScenes = async (scenes, outputDirectory) => {
             await phone.page.close();
         }
     } finally {
-        for (const cleanUp of cleanupFunctions.reverse()) {
-            await cleanUp();
-        }
+        await browser.close();
+        await preview.stop();
     }
 };
 
@@ -63,5 +51,5 @@ await runCommand(async () => {
         const sceneNames = allScenes.map(({ name }) => `  ${name}`);
         throw new OperatorError([USAGE, "Scenes:", ...sceneNames].join("\n"));
     }
-    await captureScenes(scenes, outputDirectory);
+    await runWithTemporaryServer(server => captureScenes(server, scenes, outputDirectory));
 });

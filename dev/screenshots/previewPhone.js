@@ -15,13 +15,13 @@ const DISPLAYS = [
 const SAFE_AREA_INSETS = { top: 24, bottom: 16 };
 
 /** Runs in the page. Resolves once the fonts have loaded and 10 frames have changed nothing. */
-const waitUntilStill = async () => {
+const waitUntilStable = async () => {
     await document.fonts.ready;
-    let stillFrameCount = 0;
-    while (stillFrameCount < 10) {
+    let stableFrameCount = 0;
+    while (stableFrameCount < 10) {
         const previousHtml = document.body.innerHTML;
         await new Promise(requestAnimationFrame);
-        stillFrameCount = document.body.innerHTML === previousHtml ? stillFrameCount + 1 : 0;
+        stableFrameCount = document.body.innerHTML === previousHtml ? stableFrameCount + 1 : 0;
     }
 };
 
@@ -92,10 +92,10 @@ export const openPreviewPhone = async (browser, { previewUrl, serverUrl, outputD
             for (const display of DISPLAYS) {
                 await page.setViewportSize(display.viewport);
                 await setSwitches({ largeText: display.largeText });
-                await page.evaluate(waitUntilStill);
+                await page.evaluate(waitUntilStable);
                 if (isScrolledToEnd) {
                     await page.evaluate(scrollToEnd);
-                    await page.evaluate(waitUntilStill);
+                    await page.evaluate(waitUntilStable);
                 }
                 await page.screenshot({ path: join(outputDirectory, display.name, `${name}.png`) });
             }

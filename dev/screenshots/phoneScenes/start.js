@@ -40,3 +40,21 @@ export const captureStartFailure = async phone => {
     await phone.page.getByText("Could not open your data").waitFor();
     await phone.captureScreen("start-failure");
 };
+
+export const captureLaunch = async phone => {
+    // The app stays on this screen, because the request to open its storage never completes.
+    await phone.page.addInitScript(() => (indexedDB.open = () => ({})));
+    await phone.page.reload();
+    await phone.page.getByRole("progressbar").waitFor();
+    await phone.captureScreen("launch");
+};
+
+export const captureRenderFailure = async phone => {
+    await phone.activateCompany(await createCompany(phone.serverUrl));
+    // The Customers screen calls this while it renders a query with an accent.
+    await phone.page.evaluate(() => delete String.prototype.normalize);
+    await phone.openTab("Customers");
+    await phone.page.getByLabel("Search customers").fill("é");
+    await phone.page.getByText("Something went wrong").waitFor();
+    await phone.captureScreen("render-failure");
+};
