@@ -17,7 +17,7 @@ const server = await startTestServer();
 
 const listIds = records => records.map(record => record.id);
 
-const passDays = (phone, dayCount) => {
+const advanceDays = (phone, dayCount) => {
     phone.clock.advanceTime(dayCount * DAY_MS);
     return phone.syncNow();
 };
@@ -42,10 +42,10 @@ const assignCustomer = async ({ adminClient, phone, customer }, salesperson) => 
     await phone.syncNow();
 };
 
-/** Takes the customer off the phone, awaits `whileAway`, and gives the customer back. */
-const lendCustomer = async (company, whileAway) => {
+/** Takes the customer off the phone, awaits `onReassigned`, and gives the customer back. */
+const reassignTemporarily = async (company, onReassigned) => {
     await assignCustomer(company, await company.adminClient.createSalesperson());
-    await whileAway?.();
+    await onReassigned?.();
     await assignCustomer(company, company.salesperson);
 };
 
@@ -67,7 +67,7 @@ test("keeps every synced order for 35 days", async () => {
     const api = await createFakeApiWithApp();
     const ids = await submitOrders(api, 7);
 
-    await passDays(api.phone, 35);
+    await advanceDays(api.phone, 35);
 
     assert.deepEqual(listIds(await readOrders(api.phone, ids)), ids);
 });
@@ -76,7 +76,7 @@ test("keeps only a customer's last 5 orders after 35 days", async () => {
     const api = await createFakeApiWithApp();
     const ids = await submitOrders(api, 7);
 
-    await passDays(api.phone, 36);
+    await advanceDays(api.phone, 36);
 
     assert.deepEqual(listIds(await readOrders(api.phone, ids)), ids.slice(-5));
 });
@@ -90,7 +90,7 @@ test("never deletes a draft, a queued or a rejected order", async () => {
     const queuedOrder = await submitAndSync(api);
     api.saveRow("customers", { ...api.customer, active: false });
 
-    await passDays(api.phone, 400);
+    await advanceDays(api.phone, 400);
 
     const { orderStore } = (await api.phone.restartApp()).getAccount();
     assert.deepEqual(orderStore.listRecords(), [draft, rejectedOrder, queuedOrder]);
@@ -106,7 +106,9 @@ test("gets the last orders and the last visit of a customer that is new to the p
 test("drops an order that was voided while its customer was on another phone", async () => {
     const company = await createInheritedCustomer();
 
-    await lendCustomer(company, () => company.adminClient.voidOrder(company.order, "Duplicate"));
+    await reassignTemporarily(company, () =>
+        company.adminClient.voidOrder(company.order, "Duplicate"),
+    );
 
     assert.deepEqual(getHistory(company).orders, []);
 });
@@ -114,9 +116,9 @@ test("drops an order that was voided while its customer was on another phone", a
 test("keeps its own copy of an order when the customer's history arrives again", async () => {
     const company = await createCompanyWithApp(server);
     const order = await submitAndSync(company);
-    await passDays(company.phone, 1);
+    await advanceDays(company.phone, 1);
 
-    await lendCustomer(company);
+    await reassignTemporarily(company);
 
     assert.deepEqual(await readOrders(company.phone, [order.id]), [order]);
 });
@@ -127,9 +129,9 @@ test("keeps its own copy of a visit when the customer's history arrives again", 
     const { id } = await visitStore.startVisit(company.customer);
     await visitStore.saveNote(id, "Back on Friday");
     await visitStore.endVisit(id, "Closed");
-    await passDays(company.phone, 1);
+    await advanceDays(company.phone, 1);
 
-    await lendCustomer(company);
+    await reassignTemporarily(company);
 
     assert.equal(getHistory(company).visits[0].note, "Back on Friday");
 });

@@ -17,7 +17,7 @@ const listKeys = (phone, pattern) =>
     [...phone.storage.values.keys()].filter(key => key.match(pattern));
 
 /** Replaces each value whose key matches `pattern` with `text`, and restarts the app. */
-const restartWithDamage = (phone, pattern, text = TRUNCATED_JSON) => {
+const restartWithCorruption = (phone, pattern, text = TRUNCATED_JSON) => {
     const keys = listKeys(phone, pattern);
     assert.notEqual(keys.length, 0);
     keys.forEach(key => phone.storage.values.set(key, text));
@@ -32,7 +32,7 @@ for (const [name, pattern, text] of [
     test(`pulls master data again when its stored values are ${name}`, async () => {
         const api = await createFakeApiWithApp();
 
-        const phone = await restartWithDamage(api.phone, pattern, text);
+        const phone = await restartWithCorruption(api.phone, pattern, text);
         await phone.waitForSync();
 
         assert.deepEqual(listRecordIds(phone.getAccount().productStore), [api.product.id]);
@@ -43,7 +43,7 @@ test("keeps and reports an unreadable order", async () => {
     const api = await createFakeApiWithApp();
     const order = await submitOffline(api);
 
-    const phone = await restartWithDamage(api.phone, order.id);
+    const phone = await restartWithCorruption(api.phone, order.id);
     phone.clock.advanceTime(400 * DAY_MS);
     await reconnectPhone(phone);
 
@@ -53,10 +53,10 @@ test("keeps and reports an unreadable order", async () => {
 
 test("syncs the order behind an unreadable one", async () => {
     const api = await createFakeApiWithApp();
-    const damagedOrder = await submitOffline(api);
+    const corruptOrder = await submitOffline(api);
     const order = await submitOffline(api);
 
-    const phone = await restartWithDamage(api.phone, damagedOrder.id);
+    const phone = await restartWithCorruption(api.phone, corruptOrder.id);
     await reconnectPhone(phone);
 
     assert.equal(phone.getOrder(order).status, "synced");
@@ -67,7 +67,7 @@ for (const key of ["orders-manifest", "sync-state", "last-order-numbers"]) {
         const api = await createFakeApiWithApp();
         await submitOffline(api);
 
-        const phone = await restartWithDamage(api.phone, key);
+        const phone = await restartWithCorruption(api.phone, key);
         await phone.submitOrder(api);
         await reconnectPhone(phone);
 
@@ -83,7 +83,7 @@ test("asks for activation, and keeps its orders, when the session is unreadable"
     const api = await createFakeApiWithApp();
     await submitOffline(api);
 
-    const phone = await restartWithDamage(api.phone, "device/session");
+    const phone = await restartWithCorruption(api.phone, "device/session");
 
     assert.equal(phone.getAccount(), null);
     assert.equal(await phone.services.sessionStore.countUnsentOrders(), 1);
@@ -92,7 +92,7 @@ test("asks for activation, and keeps its orders, when the session is unreadable"
 test("refuses to open storage of a newer format", async () => {
     const api = await createFakeApiWithApp();
 
-    const phone = await restartWithDamage(api.phone, "format-version", "2");
+    const phone = await restartWithCorruption(api.phone, "format-version", "2");
 
     assert.match(phone.services.appStore.getState().startError.message, /format version is 2/);
 });

@@ -11,7 +11,7 @@ export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** 09:00 in the test's own time zone, so that a day never ends by accident. */
-export const PHONE_START_TIME = "2025-01-08T09:00";
+const PHONE_START_TIME = "2025-01-08T09:00";
 
 /** An axios adapter that lists its `requests`, and can lose or hold the next response of a path. */
 const createTestNetwork = networkStatus => {

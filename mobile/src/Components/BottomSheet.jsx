@@ -48,7 +48,6 @@ const OpenSheet = ({ title, subtitle, footer, onClose, children }) => {
                     <View style={styles.body}>
                         <FormScrollView
                             alwaysBounceVertical={false}
-
                             style={styles.scrollView}
                             contentContainerStyle={styles.content}
                         >

@@ -15,7 +15,7 @@ import {
 import { findOrderCustomer, relinkLines } from "./recreatedRecords.js";
 import { parseRuleInput, RuleError } from "./RuleError.js";
 
-export const lineValuesSchema = Joi.object({
+const lineValuesSchema = Joi.object({
     qty_base: qtyBaseField.required(),
     discount_pct: discountPctField,
 });

@@ -2,8 +2,8 @@ import { calculateLineTotal } from "@sambang/domain/totals";
 
 // In this module, `catalogue` is `{ products, prices }`: two Maps by product id.
 
-export const NOT_SOLD_MESSAGE = "No longer sold";
-export const NO_PRICE_MESSAGE = "No price for this customer";
+const NOT_SOLD_MESSAGE = "No longer sold";
+const NO_PRICE_MESSAGE = "No price for this customer";
 
 /** Returns why a product cannot be ordered, or null when it can. */
 export const findProductWarning = (productId, { products, prices }) => {

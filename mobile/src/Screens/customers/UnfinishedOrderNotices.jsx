@@ -1,6 +1,7 @@
-import { formatCount, formatMoney } from "@sambang/domain/formats";
+import { formatMoney } from "@sambang/domain/formats";
 import { canEditOrder, OrderStatus } from "@sambang/domain/orderStatus";
 import { Notice } from "../../Components/Notice.jsx";
+import { formatItemCount } from "../../Formats/orders.js";
 import { useAccount } from "../../Hooks/useAccount.js";
 import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useRecordsWhileFocused } from "../../Hooks/useRecordsWhileFocused.js";
@@ -21,7 +22,7 @@ export const UnfinishedOrderNotices = ({ customer }) => {
             <Notice
                 key={order.id}
                 {...NOTICE_PROPS[order.status]}
-                message={`${formatCount(order.lines.length, "item")} · ${formatMoney(order.grand_total)}`}
+                message={`${formatItemCount(order.lines.length)} · ${formatMoney(order.grand_total)}`}
                 onPress={() => openOrder(order)}
             />
         ));

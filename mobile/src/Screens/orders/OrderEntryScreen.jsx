@@ -42,7 +42,7 @@ export const OrderEntryScreen = ({ navigation }) => {
 
     const submitOrder = async () => {
         await draftStore.submitOrder();
-        navigation.replace("OrderSummary", { orderId: order.id, customerId: order.customer_id });
+        navigation.replace("OrderSummary", { orderId: order.id });
     };
 
     return (

@@ -27,11 +27,9 @@ export const DiscountField = ({ text, error, onChangeText, onSubmitEditing }) =>
                 <TextField
                     accessibilityLabel="Discount in percent"
                     suffix="%"
-
                     hasError={Boolean(error)}
                     inputMode="decimal"
                     enterKeyHint="done"
-
                     onSubmitEditing={onSubmitEditing}
                     style={styles.field}
                     {...inputProps}
