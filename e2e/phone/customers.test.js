@@ -66,6 +66,25 @@ test("shows the whole route from Home's See all, after an earlier search", async
     expect(listCustomerNames()).toEqual(["Toko Sumber Rejeki", "Warung Berkah"]);
 });
 
+test("keeps a search after a look at a customer", async () => {
+    await openCustomersTab();
+    await searchCustomers("mawar");
+
+    await tapButton("Kafé Mawar");
+    await tapButton("Back");
+
+    expect(listCustomerNames()).toEqual(["Kafé Mawar"]);
+});
+
+test("returns to the route when a visit starts after a search", async () => {
+    const { company, phone } = await openCustomersTab();
+    await searchCustomers("rejeki");
+
+    await saveOpenVisit(phone, company.customer);
+
+    expect(listCustomerNames()).toEqual(["Toko Sumber Rejeki", "Warung Berkah"]);
+});
+
 test("says so when nothing matches", async () => {
     await openCustomersTab();
 

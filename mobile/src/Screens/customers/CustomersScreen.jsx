@@ -1,6 +1,5 @@
-import { useNavigationState } from "@react-navigation/native";
 import { formatNumber } from "@sambang/domain/formats";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 import { Chip } from "../../Components/Chip.jsx";
 import { FilterBar } from "../../Components/FilterBar.jsx";
 import { Screen } from "../../Components/Screen.jsx";
@@ -13,18 +12,14 @@ import { CustomersEmptyState } from "./CustomersEmptyState.jsx";
 import { getVisitState } from "./describeLastVisit.js";
 import { NoCustomersState } from "./NoCustomersState.jsx";
 import { groupRouteCustomers } from "./routeSelectors.js";
+import { useCustomerSearch } from "./useCustomerSearch.js";
 import { useVisitContext } from "./useVisitContext.js";
 
 /** Takes the optional route parameter `isRouteOnly`. */
 export const CustomersScreen = ({ navigation, route }) => {
     const customers = useRecords(useAccount().customerStore);
     const visitContext = useVisitContext();
-    const [searchText, setSearchText] = useState("");
-    // A search survives a look at a customer, but must not hide the route after a change of tab.
-    const isTabSelected = useNavigationState(tabs => tabs.routes[tabs.index].key === route.key);
-    if (!isTabSelected && searchText !== "") {
-        setSearchText("");
-    }
+    const [searchText, setSearchText] = useCustomerSearch();
     // Not deferred: FlashList changes its layout while rendering, so a render must not be dropped.
     const query = searchText.trim();
 
