@@ -3,6 +3,7 @@ import {
     formatMoney,
     formatNumber,
     formatPercent,
+    formatQuantity,
     formatTaxRate,
 } from "@sambang/domain/formats";
 import { hasLargeUnit, splitQtyBase } from "@sambang/domain/quantities";
@@ -17,6 +18,10 @@ export const joinDetails = (...details) => details.filter(Boolean).map(preventWr
 export const formatProductName = name => name.replace(/\d \D{1,3}$/, preventWrapping);
 
 export const formatItemCount = lineCount => formatCount(lineCount, "item");
+
+/** Returns "1 ctn + 3 pcs", and keeps each number on one line with its unit. */
+export const formatQuantityLabel = line =>
+    formatQuantity(line).split(" + ").map(preventWrapping).join(" + ");
 
 /** Returns "15 pcs". */
 export const formatBaseQuantity = ({ qty_base, base_unit }) =>

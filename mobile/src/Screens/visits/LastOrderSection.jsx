@@ -1,4 +1,4 @@
-import { formatCount, formatMoney, formatQuantity } from "@sambang/domain/formats";
+import { formatCount, formatMoney } from "@sambang/domain/formats";
 import { StyleSheet } from "react-native";
 import { Card } from "../../Components/Card.jsx";
 import { Fill } from "../../Components/Fill.jsx";
@@ -8,7 +8,7 @@ import { SectionTitle } from "../../Components/SectionTitle.jsx";
 import { Text } from "../../Components/Text.jsx";
 import { spacing } from "../../Config/theme.js";
 import { formatDay } from "../../Formats/dates.js";
-import { formatProductName } from "../../Formats/orders.js";
+import { formatProductName, formatQuantityLabel } from "../../Formats/orders.js";
 import { useOpenOrder } from "../../Hooks/useOpenOrder.js";
 import { useToday } from "../../Hooks/useToday.js";
 
@@ -50,7 +50,7 @@ export const LastOrderSection = ({ order }) => {
                             </Text>
                         </Fill>
                         <Text variant="small" weight="medium" align="right" style={styles.quantity}>
-                            {formatQuantity(line)}
+                            {formatQuantityLabel(line)}
                         </Text>
                     </Row>
                 ))}

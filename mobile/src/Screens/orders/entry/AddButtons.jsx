@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Icon } from "../../../Components/Icon.jsx";
 import { Text } from "../../../Components/Text.jsx";
 import { colors, radii, sizes, spacing } from "../../../Config/theme.js";
+import { formatQuantityLabel } from "../../../Formats/orders.js";
 import { useAction } from "../../../Hooks/useAction.js";
 import { listOrderUnits } from "../../../Stores/lineInput.js";
 
@@ -32,7 +33,7 @@ export const AddButtons = ({ product, usualQuantity, onAdd }) => {
                 >
                     <Icon name="plus" size={18} color="link" />
                     <Text variant="label" color="link" style={styles.usualLabel}>
-                        {formatQuantity({ ...product, qty_base: usualQuantity })}
+                        {formatQuantityLabel({ ...product, qty_base: usualQuantity })}
                     </Text>
                 </AddButton>
             </View>
