@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fillField, tapButton } from "./support/gestures.js";
-import { OIL_NAME } from "./support/orderData.js";
+import { listRowTexts } from "./support/listRows.js";
+import { createNumberedProducts, OIL_NAME } from "./support/orderData.js";
 import {
     addProduct,
     findGrandTotal,
@@ -10,6 +11,7 @@ import {
     startAtVisitWithDraft,
     submitOrder,
 } from "./support/orderSteps.js";
+import { createTestCompany } from "./support/testPhone.jsx";
 
 /** Leaves a draft, applies `change` at the office, syncs, and opens the draft again. */
 const reopenDraftAfter = async change => {
@@ -128,6 +130,39 @@ test("takes an order without a visit", async () => {
     await submitOrder();
 
     expect(await listSyncedOrders(context)).toMatchObject([{ status: "synced", visit_id: null }]);
+});
+
+describe("when two of its three products are deactivated", () => {
+    beforeEach(async () => {
+        const company = await createTestCompany();
+        const products = await createNumberedProducts(company, 3);
+        const { phone, adminClient } = await startAtOrderEntry(company);
+        for (const product of products) {
+            await addProduct(product.name);
+        }
+        await adminClient.updateProduct(products[0], { active: false });
+        await adminClient.updateProduct(products[1], { active: false });
+        await phone.enterForeground();
+        await tapButton("In order 3");
+    });
+
+    test("one tap removes both", async () => {
+        await tapButton("Remove 2 products");
+
+        expect(listRowTexts(/^Product \d+$/)).toEqual(["Product 003"]);
+    });
+
+    test("Undo puts both back in the order of entry", async () => {
+        await tapButton("Remove 2 products");
+
+        await tapButton("Undo");
+
+        expect(listRowTexts(/^Product \d+$/)).toEqual([
+            "Product 001",
+            "Product 002",
+            "Product 003",
+        ]);
+    });
 });
 
 describe("when storage is full", () => {

@@ -2,12 +2,14 @@ import { formatCount } from "@sambang/domain/formats";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { BottomSheet } from "../../../Components/BottomSheet.jsx";
+import { Button } from "../../../Components/Button.jsx";
 import { Notice } from "../../../Components/Notice.jsx";
 import { Text } from "../../../Components/Text.jsx";
 import { spacing } from "../../../Config/theme.js";
 import { formatPriceChange } from "../../../Formats/orders.js";
 import { MissingCustomerNotice } from "../MissingCustomerNotice.jsx";
 import { useDraft, useDraftIdentity } from "./useDraft.js";
+import { useRemoveLines } from "./useRemoveLines.js";
 
 const MAX_INLINE_ITEM_COUNT = 3;
 
@@ -50,10 +52,9 @@ export const DraftNotices = ({ catalogue }) => {
     const order = useDraftIdentity();
     const priceChanges = useDraft(state => state.priceChanges);
     const omittedLines = useDraft(state => state.omittedLines);
-    const unsoldProductNames = useDraft(state =>
-        state.order.lines
-            .filter(line => !catalogue.products.has(line.product_id))
-            .map(line => line.product_name),
+    const removeLines = useRemoveLines();
+    const unsoldLines = useDraft(state =>
+        state.order.lines.filter(line => !catalogue.products.has(line.product_id)),
     );
 
     return (
@@ -62,8 +63,16 @@ export const DraftNotices = ({ catalogue }) => {
             <ListNotice
                 tone="error"
                 title="Remove what is no longer sold, or the office will reject this order."
-                items={unsoldProductNames}
+                items={unsoldLines.map(line => line.product_name)}
             />
+            {unsoldLines.length > 0 && (
+                <Button
+                    label={`Remove ${formatCount(unsoldLines.length, "product")}`}
+                    variant="dangerOutline"
+                    onPress={() => removeLines(unsoldLines)}
+                    style={styles.notice}
+                />
+            )}
             <ListNotice
                 tone="warning"
                 title={`${formatCount(omittedLines.length, "product")} left out: no longer available`}

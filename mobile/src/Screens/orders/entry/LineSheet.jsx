@@ -19,12 +19,12 @@ import { updateLineTotal } from "../../../Stores/orderLines.js";
 import { TotalRow } from "../TotalRow.jsx";
 import { DiscountField } from "./DiscountField.jsx";
 import { QuantitySteppers } from "./QuantitySteppers.jsx";
-import { useRemoveLine } from "./useRemoveLine.js";
+import { useRemoveLines } from "./useRemoveLines.js";
 
 /** Edits the quantity and discount of `line`. */
 export const LineSheet = ({ line, onRemoved, onClose }) => {
     const { draftStore } = useAccount();
-    const removeLine = useRemoveLine();
+    const removeLines = useRemoveLines();
 
     const { values, errors, setFieldValue, submitForm } = useFormik({
         initialValues: buildLineTexts(line),
@@ -38,7 +38,7 @@ export const LineSheet = ({ line, onRemoved, onClose }) => {
     const editedLine = lineValues && updateLineTotal({ ...line, ...lineValues });
 
     const removeAndClose = () => {
-        removeLine(line);
+        removeLines([line]);
         onRemoved();
         onClose();
     };

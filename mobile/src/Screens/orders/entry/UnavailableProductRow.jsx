@@ -10,12 +10,12 @@ import { formatLineCalculation, formatProductName } from "../../../Formats/order
 import { AmountRow } from "../AmountRow.jsx";
 import { LineWarning } from "../LineWarning.jsx";
 import { useDraftLine } from "./useDraft.js";
-import { useRemoveLine } from "./useRemoveLine.js";
+import { useRemoveLines } from "./useRemoveLines.js";
 
 /** A product that cannot be added. When the order already has a line of it, the line can be removed. */
 export const UnavailableProductRow = ({ productId, product, warning }) => {
     const line = useDraftLine(productId);
-    const removeLine = useRemoveLine();
+    const removeLines = useRemoveLines();
 
     if (line) {
         return (
@@ -35,7 +35,7 @@ export const UnavailableProductRow = ({ productId, product, warning }) => {
                         label="Remove"
                         accessibilityLabel={`Remove ${line.product_name}`}
                         variant="dangerOutline"
-                        onPress={() => removeLine(line)}
+                        onPress={() => removeLines([line])}
                     />
                 </Row>
             </Card>
