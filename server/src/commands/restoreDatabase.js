@@ -57,6 +57,6 @@ await runCommand(async () => {
         `Restored ${filePath}. Start the server with this DATABASE_URL.\n` +
             "Phones send their newer orders again at their next sync. Orders flagged " +
             `"${ORDER_FLAG_LABELS[OrderFlag.RESTORED]}" may have been exported already.\n` +
-            "The office must repeat its changes since the backup: see docs/reliability.md.",
+            "The office must repeat its changes since the backup: see docs/deployment.md.",
     );
 });
