@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
-import { prepareQuery, queryRow } from "../database/queries.js";
+import { createBatchedLookup } from "../database/batchedLookup.js";
+import { queryRow } from "../database/queries.js";
 import { generateToken, hashToken } from "./secrets.js";
 
 const SESSION_TOKEN_EXPIRY = sql`now() + interval '1 hour'`;
@@ -10,18 +11,19 @@ const SESSION_COLUMNS = sql`
     salespeople.id AS salesperson_id, salespeople.code AS salesperson_code,
     salespeople.distributor_id, salespeople.is_disabled`;
 
+const findSessionByTokenHash = createBatchedLookup({
+    name: "find_session_by_token_hash",
+    inputColumns: sql`token_hash text`,
+    query: sql`
+        SELECT ${SESSION_COLUMNS}, session_tokens.expires_at <= now() AS is_expired
+        FROM session_tokens
+        JOIN device_sessions ON device_sessions.id = session_tokens.device_session_id
+        JOIN salespeople ON salespeople.id = device_sessions.salesperson_id
+        WHERE session_tokens.token_hash = decode(input.token_hash, 'hex')`,
+});
+
 export const findSessionByToken = (database, sessionToken) =>
-    queryRow(
-        database,
-        prepareQuery(
-            "find_session_by_token",
-            sql`SELECT ${SESSION_COLUMNS}, session_tokens.expires_at <= now() AS is_expired
-                FROM session_tokens
-                JOIN device_sessions ON device_sessions.id = session_tokens.device_session_id
-                JOIN salespeople ON salespeople.id = device_sessions.salesperson_id
-                WHERE session_tokens.token_hash = ${hashToken(sessionToken)}`,
-        ),
-    );
+    findSessionByTokenHash(database, { token_hash: hashToken(sessionToken).toString("hex") });
 
 /** Locks the session until `transaction` ends, so that a sign-out cannot delete it meanwhile. */
 export const lockSessionByRefreshToken = (transaction, refreshToken) =>

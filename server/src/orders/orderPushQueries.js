@@ -1,5 +1,6 @@
 import { OrderFlag } from "@sambang/domain/orderFlags";
 import sql from "sql-template-tag";
+import { createBatchedLookup } from "../database/batchedLookup.js";
 import { prepareQuery, queryRow } from "../database/queries.js";
 import { buildAssignments, buildInsertValues } from "../database/sqlFragments.js";
 import { runTransaction } from "../database/transactions.js";
@@ -10,34 +11,38 @@ const buildLinesInsert = lines => sql`
     INSERT INTO order_lines
     SELECT * FROM json_populate_recordset(NULL::order_lines, ${JSON.stringify(lines)})`;
 
-/** Returns the customer, products and prices that `order` names, or undefined for no customer. */
-export const findOrderMasterData = (database, distributorId, order) =>
-    queryRow(
-        database,
-        prepareQuery(
-            "find_order_master_data",
-            sql`SELECT customers.code AS customer_code, customers.name AS customer_name,
-                    customers.active AS is_customer_active, credit_limit, max_discount_pct,
-                    (
-                        SELECT coalesce(json_agg(product), '[]')
-                        FROM unnest(${order.lines.map(line => line.product_id)}::uuid[]) AS line (id),
-                        LATERAL (
-                            SELECT id, sku, name, base_unit, large_unit, units_per_large, tax_rate,
-                                active,
-                                (
-                                    SELECT unit_price FROM price_items
-                                    WHERE price_list_id = customers.price_list_id
-                                        AND product_id = products.id AND price_items.active
-                                )
-                            FROM products
-                            WHERE id = line.id AND distributor_id = customers.distributor_id
-                        ) AS product
-                    ) AS products
-                FROM customers
-                JOIN distributors ON distributors.id = customers.distributor_id
-                WHERE customers.id = ${order.customer_id} AND distributor_id = ${distributorId}`,
-        ),
-    );
+// LIMIT 1 keeps the planner from turning the lookups by id into a scan of the catalogue.
+const findCustomerWithProducts = createBatchedLookup({
+    name: "find_customer_with_products",
+    inputColumns: sql`distributor_id uuid, customer_id uuid, product_ids uuid[]`,
+    query: sql`
+        SELECT customers.code AS customer_code, customers.name AS customer_name,
+            customers.active AS is_customer_active, credit_limit, max_discount_pct,
+            (
+                SELECT coalesce(json_agg(product), '[]')
+                FROM unnest(input.product_ids) AS line (id), LATERAL (
+                    SELECT id, sku, name, base_unit, large_unit, units_per_large, tax_rate, active,
+                        (
+                            SELECT unit_price FROM price_items
+                            WHERE price_list_id = customers.price_list_id
+                                AND product_id = products.id AND price_items.active
+                        )
+                    FROM products WHERE id = line.id AND distributor_id = input.distributor_id
+                    LIMIT 1
+                ) AS product
+            ) AS products
+        FROM customers
+        JOIN distributors ON distributors.id = customers.distributor_id
+        WHERE customers.id = input.customer_id AND distributors.id = input.distributor_id`,
+});
+
+/** Returns the customer, products and prices that `order` names, or null for no customer. */
+export const findOrderMasterData = (database, distributor_id, order) =>
+    findCustomerWithProducts(database, {
+        distributor_id,
+        customer_id: order.customer_id,
+        product_ids: order.lines.map(line => line.product_id),
+    });
 
 /** Not scoped by distributor, because an order id is unique across all of them. */
 export const findStoredOrder = (database, id) =>
