@@ -10,16 +10,16 @@ export const buildCustomerVisibility = ({ salesperson_id }) =>
  * - `table`, which has `id`, `distributor_id` and `updated_at`;
  * - `columns`, sent besides `id` and `updated_at`;
  * - `filter`, optional, which limits the rows;
- * - `isRemoved`, optional, which is true for a row to send as `{ id, removed: true }`.
+ * - `convertRow`, optional, which returns what is sent for a row.
  */
 export const SYNC_ENTITIES = {
     customers: (phone, { since }) => ({
-        table: sql`customers`,
+        table: sql`(SELECT *, ${buildCustomerVisibility(phone)} AS is_visible FROM customers) AS customers`,
         columns: sql`
             code, name, address, phone, price_list_id, credit_limit, visit_day, salesperson_id,
-            active`,
-        filter: since ? empty : sql`AND ${buildCustomerVisibility(phone)}`,
-        isRemoved: sql`NOT ${buildCustomerVisibility(phone)}`,
+            active, is_visible`,
+        filter: since ? empty : sql`AND is_visible`,
+        convertRow: ({ is_visible, ...row }) => (is_visible ? row : { id: row.id, removed: true }),
     }),
     products: () => ({
         table: sql`products`,

@@ -44,7 +44,7 @@ export const registerSyncRoutes = async app => {
 
     app.get("/config", getConfig);
 
-    app.get("/sync", async (request, reply) => {
+    app.get("/sync", async request => {
         const query = parseInput(pullQuerySchema, request.query);
         if (query.entity === CONFIG_ENTITY) {
             const config = await getConfig(request);
@@ -56,9 +56,7 @@ export const registerSyncRoutes = async app => {
                 total_count: 1,
             };
         }
-        const pageJson = await pullEntityPage(app.database, request.phone, query);
-        reply.type("application/json; charset=utf-8");
-        return pageJson;
+        return pullEntityPage(app.database, request.phone, query);
     });
 
     app.get("/customer-history", async request =>
