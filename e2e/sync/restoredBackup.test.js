@@ -164,3 +164,18 @@ test("gets the orders of a phone that was activated after the backup, once it ac
 
     assert.deepEqual(await mapServerOrders(restoredCompany, "status"), { [order.id]: ["synced"] });
 });
+
+test("gets the orders of a salesperson who was added after the backup and is entered again", async () => {
+    const company = await createCompany(server.url);
+    await company.adminClient.updateCustomer(company.customer, { salesperson_id: null });
+    const backupPath = await createBackup(server);
+    const salesperson = await company.adminClient.createSalesperson({ code: "S-NEW" });
+    const phone = await activateNewPhone({ ...company, salesperson });
+    const order = await submitAndSync({ ...company, phone });
+    const restoredCompany = await restoreCompany({ ...company, phone }, backupPath);
+
+    await restoredCompany.adminClient.createSalesperson({ code: "s-new" });
+    await restoredCompany.phone.activate(buildCredentials({ ...company, salesperson }));
+
+    assert.deepEqual(await mapServerOrders(restoredCompany, "status"), { [order.id]: ["synced"] });
+});

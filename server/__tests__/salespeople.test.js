@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEMO_PIN, WRONG_PIN } from "@sambang/dev/logins";
+import { registerDistributor } from "@sambang/dev/testing/adminClient";
 import { activatePhoneClient } from "@sambang/dev/testing/phoneClient";
 import { createCompany, createCompanyWithPhone } from "@sambang/dev/testing/testCompany";
 import { startTestServer } from "@sambang/dev/testing/testServer";
@@ -119,3 +120,13 @@ for (const [query, expectedCodes] of [
         );
     });
 }
+
+test("gives a new salesperson their own id when they take over a colleague's former code", async () => {
+    const adminClient = await registerDistributor(server.url);
+    const colleague = await adminClient.createSalesperson({ code: "S01" });
+    await adminClient.updateSalesperson(colleague, { code: "S01-OLD" });
+
+    const salesperson = await adminClient.createSalesperson({ code: "S01" });
+
+    assert.notEqual(salesperson.id, colleague.id);
+});

@@ -9,6 +9,8 @@ const FIELD_ERRORS_BY_CONSTRAINT = {
     price_lists_name_key: ["name", "Another price list has this name", DUPLICATE_VALUE],
     products_sku_key: ["sku", "Another product has this SKU", DUPLICATE_VALUE],
     salespeople_code_key: ["code", "Another salesperson has this code", DUPLICATE_VALUE],
+    // A salesperson's id is derived from the code, so parallel inserts of one code violate this key.
+    salespeople_pkey: ["code", "Another salesperson has this code", DUPLICATE_VALUE],
     ads_dates_check: ["end_date", "End date cannot be before the start date", VALIDATION_FAILED],
     customers_price_list_fkey: ["price_list_id", "Price list does not exist", VALIDATION_FAILED],
     customers_salesperson_fkey: ["salesperson_id", "Salesperson does not exist", VALIDATION_FAILED],

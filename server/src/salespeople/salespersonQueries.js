@@ -1,5 +1,6 @@
 import { SalespersonStatus } from "@sambang/domain/schemas/salesperson";
 import sql from "sql-template-tag";
+import { v5 as deriveUuid } from "uuid";
 import { unbindDeviceSessions } from "../auth/deviceSessionQueries.js";
 import { buildPhoneLoginName, clearLoginFailures } from "../auth/loginLockout.js";
 import { hashSecret } from "../auth/secrets.js";
@@ -45,12 +46,21 @@ export const listSalespeople = (database, distributorId, query) =>
         orderBy: buildOrderBy(SALESPERSON_SORT_EXPRESSIONS, query),
     });
 
-export const insertSalesperson = (database, distributor_id, values) =>
-    queryRow(
+// A phone stores its data under the salesperson's id. Deriving the id from the code gives it back to
+// a salesperson who is entered again after a restore. It is taken when its holder's code has changed.
+const buildSalespersonId = (distributorId, code) => {
+    const derivedId = deriveUuid(code.toLowerCase(), distributorId);
+    return sql`coalesce((SELECT gen_random_uuid() FROM salespeople WHERE id = ${derivedId}), ${derivedId})`;
+};
+
+export const insertSalesperson = (database, distributor_id, values) => {
+    const id = buildSalespersonId(distributor_id, values.code);
+    const row = { ...convertToColumns(values), id, distributor_id };
+    return queryRow(
         database,
-        sql`INSERT INTO salespeople ${buildInsertValues({ ...convertToColumns(values), distributor_id })}
-            RETURNING ${SALESPERSON_COLUMNS}`,
+        sql`INSERT INTO salespeople ${buildInsertValues(row)} RETURNING ${SALESPERSON_COLUMNS}`,
     );
+};
 
 export const updateSalesperson = (database, distributorId, id, values) =>
     queryRequiredRow(
