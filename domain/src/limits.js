@@ -3,6 +3,8 @@ export const MAX_UNIT_PRICE = 100_000_000;
 export const MAX_QTY_BASE = 99_999;
 export const MAX_ORDER_LINES = 200;
 export const MAX_CREDIT_LIMIT = 1_000_000_000_000;
+export const DISCOUNT_PCT_DECIMALS = 2;
+export const TAX_RATE_DECIMALS = 4;
 
 export const MAX_CODE_LENGTH = 40;
 export const MAX_NAME_LENGTH = 120;

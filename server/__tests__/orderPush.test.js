@@ -99,7 +99,7 @@ test("refuses an order that has one product twice", async () => {
     const order = buildOrder({ customer, lines: [{ product }, { product }] });
 
     await assert.rejects(phoneClient.postOrder(order), {
-        message: "lines[1] contains a duplicate value",
+        message: "Two lines have the same product_id",
     });
 });
 

@@ -1,20 +1,28 @@
 import Joi from "joi";
-import { MAX_CODE_LENGTH, MAX_NAME_LENGTH, MAX_QTY_BASE, MAX_UNIT_PRICE } from "../limits.js";
+import {
+    DISCOUNT_PCT_DECIMALS,
+    MAX_CODE_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_QTY_BASE,
+    MAX_UNIT_PRICE,
+    TAX_RATE_DECIMALS,
+} from "../limits.js";
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const DATE_PATTERN = /^[12]\d{3}-\d\d-\d\d$/;
-const DATETIME_PATTERN =
+export const DATETIME_PATTERN =
     /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,6})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 // joi's isoDate() accepts 30 February, which Date rolls over into March and PostgreSQL refuses.
-const checkCalendarDate = (value, helpers) => {
+export const isCalendarDate = value => {
     const date = value.slice(0, 10);
-    return new Date(date).toJSON()?.startsWith(date)
-        ? value
-        : helpers.message("{{#label}} is not a real date");
+    return new Date(date).toJSON()?.startsWith(date) === true;
 };
+
+const checkCalendarDate = (value, helpers) =>
+    isCalendarDate(value) ? value : helpers.message("{{#label}} is not a real date");
 
 export const idField = Joi.string().lowercase().pattern(UUID_PATTERN, "a UUID");
 
@@ -46,5 +54,13 @@ export const amountField = numberField.integer().min(0);
 
 export const unitPriceField = amountField.max(MAX_UNIT_PRICE).label("Price");
 export const qtyBaseField = numberField.integer().min(1).max(MAX_QTY_BASE).label("Quantity");
-export const discountPctField = numberField.min(0).max(100).precision(2).label("Discount");
-export const taxRateField = numberField.min(0).max(1).precision(4).label("Tax rate");
+export const discountPctField = numberField
+    .min(0)
+    .max(100)
+    .precision(DISCOUNT_PCT_DECIMALS)
+    .label("Discount");
+export const taxRateField = numberField
+    .min(0)
+    .max(1)
+    .precision(TAX_RATE_DECIMALS)
+    .label("Tax rate");

@@ -6,7 +6,7 @@ import { calculateCreditExcess } from "@sambang/domain/totals";
 const buildLines = (order, products) => {
     const productsById = new Map(products.map(product => [product.id, product]));
     return order.lines.map((line, index) => {
-        const product = productsById.get(line.product_id);
+        const product = productsById.get(line.product_id.toLowerCase());
         if (!product) {
             throw createFieldError(
                 `lines.${index}.product_id`,
