@@ -12,7 +12,7 @@ export const createAppProcess = (dependencies, { network, faultInjector }) => {
     const { storage, networkStatus } = dependencies;
     let isKilled = false;
 
-    const kill = () => {
+    const killProcess = () => {
         isKilled = true;
         services.stopSync();
     };
@@ -28,7 +28,7 @@ export const createAppProcess = (dependencies, { network, faultInjector }) => {
             await write(argument);
         }
         if (fault === "killBeforeWrite" || fault === "killAfterWrite") {
-            kill();
+            killProcess();
         }
         if (fault !== "none") {
             throw new InjectedFaultError(`Storage fault ${fault}`);
@@ -50,5 +50,5 @@ export const createAppProcess = (dependencies, { network, faultInjector }) => {
         },
     });
 
-    return { services, kill, isKilled: () => isKilled };
+    return { services, killProcess, isKilled: () => isKilled };
 };

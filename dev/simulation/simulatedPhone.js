@@ -61,6 +61,6 @@ export const createSimulatedPhone = ({ adminClient, salespeople, network, faultI
             return getAppState().account ?? activateAccount(salesperson);
         },
 
-        killApp: () => appProcess?.kill(),
+        killApp: () => appProcess?.killProcess(),
     };
 };
